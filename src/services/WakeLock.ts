@@ -1,0 +1,5 @@
+/** Prevents the screen from sleeping between `acquire` and `release`. */
+export interface WakeLock {
+  acquire(): void;
+  release(): void;
+}
