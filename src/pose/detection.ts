@@ -5,14 +5,14 @@ import type { Region } from './types';
 
 export const DETECTOR_INPUT_SIZE = 224;
 
-const ANCHOR_COUNT = 2254;
-const VALUES_PER_ANCHOR = 12;
-const HIP_CENTER_OFFSET = 4;
-const SCALE_POINT_OFFSET = 6;
+export const ANCHOR_COUNT = 2254;
+export const VALUES_PER_ANCHOR = 12;
+export const HIP_CENTER_OFFSET = 4;
+export const SCALE_POINT_OFFSET = 6;
 const MIN_DETECTION_SCORE = 0.5;
 
 /** Returns the anchor's position in fractions of the input. Anchors are row-major cell centers. */
-function getAnchorCenter(anchorIndex: number): Point {
+export function getAnchorCenter(anchorIndex: number): Point {
   'worklet';
   const layers = [
     { gridSize: 28, anchorsPerCell: 2 },

@@ -5,13 +5,13 @@ import type { Region } from './types';
 
 export const LANDMARK_INPUT_SIZE = 256;
 
-const LANDMARK_COUNT = 39;
+export const LANDMARK_COUNT = 39;
 /** x, y and z in input pixels, the visibility logit and the presence logit. */
 const VALUES_PER_LANDMARK = 5;
 const VISIBILITY_OFFSET = 3;
 const VALUES_PER_WORLD_POINT = 3;
-const HIP_CENTER_INDEX = 33;
-const SCALE_POINT_INDEX = 34;
+export const HIP_CENTER_INDEX = 33;
+export const SCALE_POINT_INDEX = 34;
 const MIN_POSE_PRESENCE = 0.5;
 
 export interface Pose {
