@@ -1,0 +1,19 @@
+import { createContext, type ReactElement, type ReactNode } from 'react';
+
+import type { Services } from '../services';
+import { useRequiredContext } from './useRequiredContext';
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
+}

@@ -1,0 +1,10 @@
+export { isDraftExpired } from '../storage/draft';
+export { DataProviders } from './DataProviders';
+export { useDraft } from './DraftContext';
+export { UNDO_TIMEOUT_MS, useHistory } from './HistoryContext';
+export { ServicesProvider, useServices } from './ServicesContext';
+export { useSettings } from './SettingsContext';
+export { useStatistics } from './StatisticsContext';
+export { useToday } from './TodayContext';
+export { useDeleteAllData } from './useDeleteAllData';
+export { useStoredData, type LoadFailureReason } from './useStoredData';
