@@ -1,0 +1,36 @@
+import type { Attempt, Cue } from '../../types';
+
+/** The number of failed attempts after which a set without reps gets advice. */
+const MIN_FAILED_ATTEMPT_COUNT = 3;
+
+export interface ReasonCount {
+  reason: Cue;
+  count: number;
+}
+
+/** Returns the reasons of the attempts that did not count, the most frequent first. */
+export function countReasons(attempts: readonly Attempt[]): ReasonCount[] {
+  const counts = new Map<Cue, number>();
+  for (const attempt of attempts) {
+    if (attempt.outcome !== 'counted') {
+      counts.set(attempt.reason, (counts.get(attempt.reason) ?? 0) + 1);
+    }
+  }
+  return Array.from(counts, ([reason, count]) => ({ reason, count })).sort(
+    (first, second) => second.count - first.count,
+  );
+}
+
+/** Returns the most frequent reason of a set that has repeated attempts and no reps, or null. */
+export function findBlockingReason(reps: number, attempts: readonly Attempt[]): Cue | null {
+  return reps === 0 && attempts.length >= MIN_FAILED_ATTEMPT_COUNT
+    ? countReasons(attempts)[0].reason
+    : null;
+}
+
+/** Returns the mean duration of the counted attempts in milliseconds, or null if there are none. */
+export function calculateMeanRepDuration(attempts: readonly Attempt[]): number | null {
+  const countedAttempts = attempts.filter(attempt => attempt.outcome === 'counted');
+  const totalDurationMs = countedAttempts.reduce((sum, attempt) => sum + attempt.durationMs, 0);
+  return countedAttempts.length > 0 ? totalDurationMs / countedAttempts.length : null;
+}
