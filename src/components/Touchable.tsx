@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { opacities } from '../theme';
+
+interface TouchableProps extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the button role and the app's pressed and disabled appearance. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
