@@ -1,0 +1,31 @@
+import path from 'node:path';
+
+import type { PoseModelName } from '../../src/pose';
+
+export interface ModelFile {
+  sourcePath: string;
+  sourceSha256: string;
+  outputPath: string;
+  /** The outputs that the app reads. */
+  outputNames: string[];
+}
+
+const SOURCE_DIRECTORY = path.dirname(require.resolve('@mediapipe/pose'));
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/models');
+
+export const MODEL_FILES: Record<PoseModelName, ModelFile> = {
+  detector: {
+    sourcePath: path.join(SOURCE_DIRECTORY, 'pose_solution_packed_assets.data'),
+    sourceSha256: 'a63c614bef30d35947f13be361820b1e4e3bec9cfeebf4d11216a18373108e85',
+    outputPath: path.join(OUTPUT_DIRECTORY, 'pose_detector.tflite'),
+    // Boxes and scores: every output.
+    outputNames: ['Identity', 'Identity_1'],
+  },
+  landmarks: {
+    sourcePath: path.join(SOURCE_DIRECTORY, 'pose_landmark_full.tflite'),
+    sourceSha256: 'e9a5c5cb17f736fafd4c2ec1da3b3d331d6edbe8a0d32395855aeb2cdfd64b9f',
+    outputPath: path.join(OUTPUT_DIRECTORY, 'pose_landmarks.tflite'),
+    // Landmarks, presence and world points, without the mask and the heatmap.
+    outputNames: ['Identity', 'Identity_1', 'Identity_4'],
+  },
+};
