@@ -1,93 +1,55 @@
-import {
-  type BodyPart,
-  type CountingConfig,
-  type Exercise,
-  type Framing,
-  type JointName,
-  type PoseFrame,
-  type RejectionReason,
+import type {
+  BodyPart,
+  CountingConfig,
+  Exercise,
+  Framing,
+  FramingStatus,
+  PoseFrame,
 } from '../types';
-import { THRESHOLDS } from './thresholds';
+import { EXERCISE_RULES } from './exercises';
+import { createSkeleton, type LandmarkName, type Skeleton } from './skeleton';
 
-const PARTS: Record<Exercise, readonly BodyPart[]> = {
-  pushup: ['shoulders', 'elbows', 'wrists', 'hips', 'ankles'],
-  squat: ['shoulders', 'hips', 'knees', 'ankles'],
-  jack: ['head', 'shoulders', 'wrists', 'ankles'],
-};
-const JOINTS: Record<BodyPart, JointName> = {
-  head: 'nose',
-  shoulders: 'leftShoulder',
-  elbows: 'leftElbow',
-  wrists: 'leftWrist',
-  hips: 'leftHip',
-  knees: 'leftKnee',
-  ankles: 'leftAnkle',
+const BODY_PARTS: Record<LandmarkName, BodyPart> = {
+  nose: 'head',
+  shoulder: 'shoulders',
+  elbow: 'elbows',
+  wrist: 'wrists',
+  hip: 'hips',
+  knee: 'knees',
+  ankle: 'ankles',
 };
 
 export function getRequiredParts(exercise: Exercise): readonly BodyPart[] {
-  return PARTS[exercise];
+  return EXERCISE_RULES[exercise].requiredLandmarks.map(name => BODY_PARTS[name]);
 }
 
-export function readFrame(
-  frame: PoseFrame,
+function getStatus(
+  skeleton: Skeleton,
+  missingParts: readonly BodyPart[],
   { exercise, strictness }: CountingConfig,
-): { depth: number; effort: number; isStraight: boolean; reason: RejectionReason } {
-  const at = (name: JointName): { x: number; y: number } => ({
-    x: (frame.joints[name]?.x ?? 0) * (frame.aspectRatio ?? 1),
-    y: frame.joints[name]?.y ?? 0,
-  });
-  const angle = (a: JointName, b: JointName, c: JointName): number => {
-    const d =
-      (Math.abs(
-        Math.atan2(at(a).y - at(b).y, at(a).x - at(b).x) -
-          Math.atan2(at(c).y - at(b).y, at(c).x - at(b).x),
-      ) *
-        180) /
-      Math.PI;
-    return Math.min(d, 360 - d);
-  };
-  const all = THRESHOLDS[strictness];
-  if (exercise === 'jack') {
-    const arms = (at('leftShoulder').y - at('leftWrist').y) / (at('leftShoulder').y - at('nose').y);
-    const legs =
-      ((at('leftAnkle').x - at('rightAnkle').x) / (at('leftShoulder').x - at('rightShoulder').x) -
-        1) /
-      (all.jack.openSpreadRatio - 1);
-    return {
-      depth: Math.min(arms, legs),
-      effort: Math.max(arms, legs),
-      isStraight: true,
-      reason: 'Step out wider',
-    };
+): FramingStatus {
+  const rules = EXERCISE_RULES[exercise];
+  if (missingParts.length === rules.requiredLandmarks.length) {
+    return 'lowConfidence';
   }
-  const value =
-    exercise === 'pushup'
-      ? angle('leftShoulder', 'leftElbow', 'leftWrist')
-      : angle('leftHip', 'leftKnee', 'leftAnkle');
-  const depth =
-    (all[exercise].topAngle - value) / (all[exercise].topAngle - all[exercise].downThreshold);
-  return {
-    depth,
-    effort: depth,
-    isStraight:
-      exercise === 'squat' ||
-      angle('leftShoulder', 'leftHip', 'leftAnkle') >= all.pushup.minBodyLineAngle,
-    reason: 'Go lower',
-  };
-}
-
-export function assessFraming(frame: PoseFrame, config: CountingConfig): Framing {
-  const missingParts = PARTS[config.exercise].filter(
-    part => (frame.joints[JOINTS[part]]?.c ?? 0) < 0.5,
-  );
-  if (Object.keys(frame.joints).length === 0) {
-    return { status: 'noBody', missingParts };
-  }
-  if (missingParts.length === PARTS[config.exercise].length) {
-    return { status: 'lowConfidence', missingParts };
+  // The direction comes first, because the wrong one hides joints that stepping back cannot reveal.
+  if (!missingParts.includes('shoulders') && rules.isWrongDirection?.(skeleton)) {
+    return 'wrongDirection';
   }
   if (missingParts.length > 0) {
-    return { status: 'partsMissing', missingParts };
+    return 'partsMissing';
   }
-  return { status: readFrame(frame, config).effort <= 0 ? 'ready' : 'wrongPosture', missingParts };
+  const { isAtTop } = rules.applyThresholds(rules.measureSignals(skeleton), strictness);
+  return isAtTop && rules.isInPosture(skeleton) ? 'ready' : 'wrongPosture';
+}
+
+/** Checks one `frame` against the conditions for starting a set. */
+export function assessFraming(frame: PoseFrame, config: CountingConfig): Framing {
+  const rules = EXERCISE_RULES[config.exercise];
+  const skeleton = createSkeleton(frame, rules.requiredLandmarks);
+  const missingParts = rules.requiredLandmarks
+    .filter(name => !rules.isVisible(skeleton, name))
+    .map(name => BODY_PARTS[name]);
+  const hasBody = Object.keys(frame.joints).length > 0;
+  return { status: hasBody ? getStatus(skeleton, missingParts, config) : 'noBody', missingParts };
 }

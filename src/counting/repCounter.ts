@@ -1,18 +1,33 @@
 import type { Attempt, CountingConfig, FormStatus, LiveRepState, PoseFrame } from '../types';
 import { clamp } from '../utils/math';
-import { assessFraming, readFrame } from './framing';
+import { hasTrackingJumped } from './continuity';
+import { EXERCISE_RULES } from './exercises';
+import { getFormStatus, selectCue, updateCue, type CueDisplay } from './feedback';
+import { STRAIGHT_ANGLE } from './geometry';
+import { observeFrame, type Observation } from './observation';
+import {
+  advanceRepMachine,
+  getPhase,
+  INITIAL_MACHINE_STATE,
+  type RepMachineState,
+} from './repStateMachine';
+import { smoothSignals } from './smoothing';
+import { hasHipJitter, STABILITY_FRAME_COUNT } from './stability';
 
-export interface RepCounter extends LiveRepState {
+/** An attempt is cancelled after this long without a usable frame. */
+const MAX_GAP_MS = 1000;
+/** `stable` stays false for this long after the last jitter, so that it does not flicker. */
+const SHAKY_HOLD_MS = 300;
+
+export interface RepCounter extends LiveRepState, CueDisplay {
   phase: 'up' | 'down';
   formStatus: FormStatus;
+  /** Non-null only on the frame that ends a cycle. */
   completedAttempt: Attempt | null;
-  internal: {
-    topMs: number;
-    peak: number;
-    effort: number;
-    isStraight: boolean;
-    cueUntilMs: number;
-  };
+  machine: RepMachineState;
+  /** The latest usable frames, oldest first. */
+  history: readonly Observation[];
+  shakyUntilMs: number;
 }
 
 export function createRepCounter(): RepCounter {
@@ -20,70 +35,79 @@ export function createRepCounter(): RepCounter {
     phase: 'up',
     reps: 0,
     rejected: 0,
-    minAngle: 180,
+    minAngle: STRAIGHT_ANGLE,
     depthPct: 0,
     stable: true,
     lastCue: '',
+    cueHeldUntilMs: -Infinity,
     formStatus: 'neutral',
     completedAttempt: null,
-    internal: { topMs: 0, peak: 0, effort: 0, isStraight: true, cueUntilMs: 0 },
+    machine: INITIAL_MACHINE_STATE,
+    history: [],
+    shakyUntilMs: -Infinity,
   };
 }
 
+function cancelAttempt({ reps, rejected }: RepCounter): RepCounter {
+  return { ...createRepCounter(), reps, rejected };
+}
+
+function applyObservation(
+  counter: RepCounter,
+  observation: Observation,
+  { exercise, strictness }: CountingConfig,
+): RepCounter {
+  const rules = EXERCISE_RULES[exercise];
+  const { timeMs, skeleton } = observation;
+  const history = [...counter.history, observation].slice(-STABILITY_FRAME_COUNT);
+  const reading = rules.applyThresholds(
+    smoothSignals(history, rules.smoothingFrameCount),
+    strictness,
+  );
+  const topAllowanceMs = rules.getTopAllowanceMs?.(skeleton) ?? 0;
+  const { machine, completedAttempt } = advanceRepMachine(
+    counter.machine,
+    reading,
+    timeMs,
+    topAllowanceMs,
+  );
+  const cue = selectCue(machine, reading, timeMs, rules.lockoutCueDelayMs);
+  const shakyUntilMs = hasHipJitter(history) ? timeMs + SHAKY_HOLD_MS : counter.shakyUntilMs;
+
+  return {
+    ...updateCue(counter, cue, completedAttempt, timeMs),
+    phase: getPhase(machine),
+    reps: counter.reps + (completedAttempt?.outcome === 'counted' ? 1 : 0),
+    rejected: counter.rejected + (completedAttempt?.outcome === 'rejected' ? 1 : 0),
+    minAngle: machine.movement?.minAngle ?? STRAIGHT_ANGLE,
+    depthPct: clamp(reading.depth, 0, 1) * 100,
+    stable: timeMs >= shakyUntilMs,
+    formStatus: getFormStatus(machine),
+    completedAttempt,
+    machine,
+    history,
+    shakyUntilMs,
+  };
+}
+
+/** Returns the state after `frame`. Time comes from `frame.t`, and `counter` is not modified. */
 export function advanceRepCounter(
   counter: RepCounter,
   frame: PoseFrame,
   config: CountingConfig,
 ): RepCounter {
-  const next: RepCounter = {
-    ...counter,
-    completedAttempt: null,
-    lastCue: frame.t < counter.internal.cueUntilMs ? counter.lastCue : '',
-  };
-  if (assessFraming(frame, config).missingParts.length > 0) {
-    return next;
+  const previous: Observation | undefined = counter.history[counter.history.length - 1];
+  if (previous && Math.abs(frame.t - previous.timeMs) > MAX_GAP_MS) {
+    return advanceRepCounter(cancelAttempt(counter), frame, config);
   }
-  const reading = readFrame(frame, config);
-  const { internal } = counter;
-  if (reading.effort > 0) {
-    const peak = Math.max(internal.peak, reading.depth);
-    return {
-      ...next,
-      phase: peak >= 1 ? 'down' : 'up',
-      depthPct: clamp(reading.depth, 0, 1) * 100,
-      formStatus: peak >= 1 && internal.isStraight ? 'valid' : 'insufficient',
-      internal: {
-        ...internal,
-        peak,
-        effort: Math.max(internal.effort, reading.effort),
-        isStraight: internal.isStraight && reading.isStraight,
-      },
-    };
+
+  const heldSide = previous && counter.machine.movement ? previous.skeleton.side : null;
+  const observation = observeFrame(frame, EXERCISE_RULES[config.exercise], heldSide);
+  const isOutOfOrder = previous && frame.t <= previous.timeMs;
+  if (!observation || isOutOfOrder) {
+    return { ...counter, completedAttempt: null };
   }
-  const top: RepCounter = {
-    ...next,
-    phase: 'up',
-    depthPct: 0,
-    formStatus: 'neutral',
-    internal: { ...internal, topMs: frame.t, peak: 0, effort: 0, isStraight: true },
-  };
-  const measurements = { peakDepthPct: internal.peak * 100, durationMs: frame.t - internal.topMs };
-  if (internal.effort < 0.5 || measurements.durationMs < 400) {
-    return top;
-  }
-  if (internal.peak >= 1 && internal.isStraight) {
-    return {
-      ...top,
-      reps: top.reps + 1,
-      completedAttempt: { ...measurements, outcome: 'counted' },
-    };
-  }
-  const reason = internal.isStraight ? reading.reason : 'Keep body straight';
-  return {
-    ...top,
-    rejected: top.rejected + 1,
-    lastCue: reason,
-    internal: { ...top.internal, cueUntilMs: frame.t + 1500 },
-    completedAttempt: { ...measurements, outcome: 'rejected', reason },
-  };
+
+  const hasJumped = previous && hasTrackingJumped(previous.skeleton, observation.skeleton);
+  return applyObservation(hasJumped ? cancelAttempt(counter) : counter, observation, config);
 }

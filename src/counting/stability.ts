@@ -1,0 +1,25 @@
+import { calculateDistance, calculateProgress, interpolatePoint } from './geometry';
+import type { Observation } from './observation';
+import { isVisibleOnMeasuredSide, locateCenter } from './skeleton';
+
+export const STABILITY_FRAME_COUNT = 10;
+/** In image heights. */
+const MAX_JITTER = 0.03;
+
+/**
+ * True if the hip midpoint deviates from a smooth path by more than `MAX_JITTER` in `history`.
+ * That path runs halfway between each sample and the line joining its neighbors, so travel is not
+ * jitter at any frame rate.
+ */
+export function hasHipJitter(history: readonly Observation[]): boolean {
+  const path = history
+    .filter(({ skeleton }) => isVisibleOnMeasuredSide(skeleton, 'hip'))
+    .map(({ timeMs, skeleton }) => ({ timeMs, hip: locateCenter(skeleton, 'hip') }));
+
+  return path.slice(1, -1).some((sample, index) => {
+    const [previous, next] = [path[index], path[index + 2]];
+    const fraction = calculateProgress(sample.timeMs, previous.timeMs, next.timeMs);
+    const interpolatedHip = interpolatePoint(previous.hip, next.hip, fraction);
+    return calculateDistance(sample.hip, interpolatedHip) / 2 > MAX_JITTER;
+  });
+}
