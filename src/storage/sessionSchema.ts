@@ -35,16 +35,18 @@ export const sessionSchema: z.ZodType<Session, Session> = z.compile(
 );
 
 /**
- * Replaces the characters that JSON encodes as 6-byte escapes: unpaired surrogates and
- * unprintable control characters. Every other UTF-16 unit takes at most 3 bytes.
+ * Returns true for an unpaired surrogate, which has no UTF-8 encoding, and for a control character
+ * that JSON expands to 6 bytes. Every other UTF-16 unit is stored in at most 3 bytes.
  */
-function replaceUnprintableCharacters(note: string): string {
-  return Array.from(note, character =>
-    JSON.stringify(character).startsWith('"\\u') ? REPLACEMENT_CHARACTER : character,
-  ).join('');
+function isUnprintable(character: string): boolean {
+  const isUnpairedSurrogate = /^[\uD800-\uDFFF]$/.test(character);
+  return isUnpairedSurrogate || (character < ' ' && !'\t\n\r'.includes(character));
 }
 
 /** Returns `session` as it is stored, without unknown fields. Throws if a field is invalid. */
 export function normalizeSession(session: Session): Session {
-  return sessionSchema.parse({ ...session, note: replaceUnprintableCharacters(session.note) });
+  const note = Array.from(session.note)
+    .map(character => (isUnprintable(character) ? REPLACEMENT_CHARACTER : character))
+    .join('');
+  return sessionSchema.parse({ ...session, note });
 }
