@@ -21,11 +21,11 @@ export function buildHistoryList({ days }: HistorySummary, filter: ExerciseFilte
       filter === 'all' ? sessions : sessions.filter(session => session.exercise === filter);
     if (matchingSessions.length > 0) {
       items.push({ type: 'header', key: `day-${day}`, date, totalReps: sumReps(totals, filter) });
+      matchingSessions.forEach(session =>
+        items.push({ type: 'session', key: session.id, session }),
+      );
+      sessionCount += matchingSessions.length;
     }
-    for (const session of matchingSessions) {
-      items.push({ type: 'session', key: session.id, session });
-    }
-    sessionCount += matchingSessions.length;
   });
   return { items, sessionCount };
 }

@@ -8,10 +8,10 @@ function compareNewestFirst(first: Session, second: Session): number {
   if (first.createdAt !== second.createdAt) {
     return first.createdAt > second.createdAt ? -1 : 1;
   }
-  return 0;
+  return first.id > second.id ? -1 : 1;
 }
 
-/** Returns a copy of `sessions`, newest first by `startedAt` and then by `createdAt`. */
+/** Returns a copy of `sessions`, in descending order of `startedAt`, `createdAt` and `id`. */
 export function sortSessions(sessions: readonly Session[]): Session[] {
   return sessions.slice().sort(compareNewestFirst);
 }
