@@ -4,7 +4,7 @@ import type { Session } from '../types';
 import { getPageKey } from './keys';
 import { sessionSchema } from './sessionSchema';
 
-/** A full page of the largest valid records is below Android's read limit of 2 MB per value. */
+/** A full page with the longest notes stays below Android's read limit of 2 MB per value. */
 export const PAGE_CAPACITY = 2000;
 
 interface Page {
