@@ -4,7 +4,7 @@ import { colors } from '../theme';
 import type { Session } from '../types';
 import { SOURCE_LABELS } from '../utils/labels';
 import { CameraIcon, PencilIcon } from './icons';
-import { Tag } from './Tag';
+import { Tag, type TagSize } from './Tag';
 
 const SOURCE_STYLES = {
   camera: { icon: CameraIcon, color: colors.mint },
@@ -13,7 +13,7 @@ const SOURCE_STYLES = {
 
 interface SessionTagsProps {
   session: Session;
-  size?: 'small' | 'large';
+  size?: TagSize;
 }
 
 export function SessionTags({ session, size }: SessionTagsProps): ReactElement {

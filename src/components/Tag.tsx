@@ -5,21 +5,27 @@ import { applyOpacity, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './icons';
 
+const SIZES = {
+  small: { variant: 'tag', iconSize: 11, paddingVertical: 2 },
+  medium: { variant: 'tag', iconSize: 12, paddingVertical: 5 },
+  large: { variant: 'captionStrong', iconSize: 13, paddingVertical: 4 },
+} as const;
+
+export type TagSize = keyof typeof SIZES;
+
 interface TagProps {
   label: string;
   color: string;
   icon?: IconComponent;
-  size?: 'small' | 'large';
+  size?: TagSize;
 }
 
 export function Tag({ label, color, icon: Icon, size = 'small' }: TagProps): ReactElement {
-  const isLarge = size === 'large';
+  const { variant, iconSize, paddingVertical } = SIZES[size];
   return (
-    <View
-      style={[styles.tag, isLarge && styles.large, { backgroundColor: applyOpacity(color, 0.14) }]}
-    >
-      {Icon && <Icon color={color} size={isLarge ? 13 : 11} strokeWidth={2.5} />}
-      <AppText variant={isLarge ? 'captionStrong' : 'tag'} color={color}>
+    <View style={[styles.tag, { backgroundColor: applyOpacity(color, 0.14), paddingVertical }]}>
+      {Icon && <Icon color={color} size={iconSize} strokeWidth={2.5} />}
+      <AppText variant={variant} color={color}>
         {label}
       </AppText>
     </View>
@@ -33,7 +39,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
   },
-  large: { paddingVertical: spacing.xs },
 });

@@ -1,16 +1,14 @@
-import { useWindowDimensions } from 'react-native';
+import { createContext } from 'react';
 
-import { sizes } from '../theme';
+import { useRequiredContext } from '../context/useRequiredContext';
 
-interface WindowClass {
+export interface WindowClass {
   isLandscape: boolean;
   isCompact: boolean;
 }
 
+export const WindowClassContext = createContext<WindowClass | null>(null);
+
 export function useWindowClass(): WindowClass {
-  const { width, height } = useWindowDimensions();
-  return {
-    isLandscape: width > height,
-    isCompact: Math.min(width, height) < sizes.compactBreakpoint,
-  };
+  return useRequiredContext(WindowClassContext, 'WindowClassProvider');
 }

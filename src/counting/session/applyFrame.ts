@@ -31,8 +31,8 @@ function countFrame(state: SessionState, frame: PoseFrame, monotonicMs: number):
   return completedAttempt ? recordAttempt(next, completedAttempt, monotonicMs) : next;
 }
 
-function canStartCountdown({ phase, pauseReason, tracker }: SessionState): boolean {
-  const isWaiting = phase === 'framing' || pauseReason === 'auto';
+function canStartCountdown({ phase, pauseReason, isPickerOpen, tracker }: SessionState): boolean {
+  const isWaiting = (phase === 'framing' && !isPickerOpen) || pauseReason === 'auto';
   const { readySinceMs, lastReadyAtMs } = tracker;
   return isWaiting && readySinceMs !== null && lastReadyAtMs - readySinceMs >= READY_HOLD_MS;
 }

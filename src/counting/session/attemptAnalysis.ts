@@ -23,8 +23,12 @@ export function countReasons(attempts: readonly Attempt[]): ReasonCount[] {
 
 /** Returns the most frequent reason of a set that has repeated attempts and no reps, or null. */
 export function findBlockingReason(reps: number, attempts: readonly Attempt[]): Cue | null {
-  return reps === 0 && attempts.length >= MIN_FAILED_ATTEMPT_COUNT
-    ? countReasons(attempts)[0].reason
+  if (reps > 0) {
+    return null;
+  }
+  const failedAttempts = attempts.filter(attempt => attempt.outcome !== 'counted');
+  return failedAttempts.length >= MIN_FAILED_ATTEMPT_COUNT
+    ? countReasons(failedAttempts)[0].reason
     : null;
 }
 

@@ -46,6 +46,11 @@ export function createFramingTracker(exercise: Exercise): FramingTracker {
   };
 }
 
+/** Returns true if every required joint is visible, in any posture. */
+export function isInFrame({ status }: Framing): boolean {
+  return IN_FRAME_STATUSES.includes(status);
+}
+
 function isSameFraming(first: Framing, second: Framing): boolean {
   return first.status === second.status && first.missingParts.join() === second.missingParts.join();
 }
@@ -103,7 +108,7 @@ export function trackFraming(
     ...trackVisibility(tracker, status, nowMs),
     lastFrameAtMs: nowMs,
     lastPersonAtMs: status === 'noBody' ? tracker.lastPersonAtMs : nowMs,
-    lastInFrameAtMs: IN_FRAME_STATUSES.includes(status) ? nowMs : tracker.lastInFrameAtMs,
+    lastInFrameAtMs: isInFrame(framing) ? nowMs : tracker.lastInFrameAtMs,
   };
 }
 

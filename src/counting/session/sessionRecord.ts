@@ -1,10 +1,10 @@
 import type { Session } from '../../types';
-import { getDurationSec, type SessionState } from './sessionState';
+import { getDurationSec, getFinalReps, type SessionState } from './sessionState';
 
 /** Returns the record of `state` at the wall-clock time `now`, for a draft or for the history. */
 export function createSessionRecord(state: SessionState, now: Date): Session {
   const timestamp = now.toISOString();
-  const reps = state.correctedReps ?? state.reps;
+  const reps = getFinalReps(state);
   // A wall clock that was set back mid-set must not leave the session in the future.
   const startedAt =
     state.startedAt !== null && state.startedAt < timestamp ? state.startedAt : timestamp;

@@ -15,6 +15,8 @@ export type SessionAction =
   /** Only advances time, so that timeouts also fire without frames. */
   | { type: 'tick' }
   | { type: 'frame'; frame: PoseFrame }
+  | { type: 'openPicker' }
+  /** Also closes the picker. */
   | { type: 'setStrictness'; strictness: Strictness }
   | { type: 'setCamera'; camera: CameraPosition }
   | { type: 'pause' }
@@ -50,8 +52,12 @@ export function reduceSession(
       return state;
     case 'frame':
       return applyFrame(state, action.frame, monotonicMs);
+    case 'openPicker':
+      return { ...state, isPickerOpen: isConfigurable(state) };
     case 'setStrictness':
-      return isConfigurable(state) ? { ...state, strictness: action.strictness } : state;
+      return isConfigurable(state)
+        ? { ...state, strictness: action.strictness, isPickerOpen: false }
+        : state;
     case 'setCamera':
       return isConfigurable(state)
         ? { ...enterPhase(state, 'idle', monotonicMs), camera: action.camera }

@@ -24,6 +24,8 @@ export type PauseReason = 'auto' | 'manual' | 'interruption' | 'inactivity';
 export interface SessionState extends LiveRepState, CountingConfig {
   id: string;
   camera: CameraPosition;
+  /** True while the user chooses a strictness, which postpones the countdown. */
+  isPickerOpen: boolean;
   phaseStartedAtMs: number;
   /** Non-null only in the `paused` phase. */
   pauseReason: PauseReason | null;
@@ -66,6 +68,7 @@ export function createSessionState(options: SessionOptions): SessionState {
     phase: 'idle',
     reps: 0,
     rejected: 0,
+    isPickerOpen: false,
     phaseStartedAtMs: 0,
     pauseReason: null,
     countdownSec: 0,
@@ -105,6 +108,11 @@ export function isCounting({ phase }: SessionState): boolean {
 /** Returns true while the strictness and the camera can be changed. */
 export function isConfigurable({ phase, startedAt }: SessionState): boolean {
   return startedAt === null && phase !== 'countdown';
+}
+
+/** Returns the count to save: the user's correction, or else the camera's count. */
+export function getFinalReps({ correctedReps, reps }: SessionState): number {
+  return correctedReps ?? reps;
 }
 
 export function getDurationSec({ durationMs }: SessionState): number {
