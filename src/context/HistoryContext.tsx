@@ -25,8 +25,6 @@ interface HistoryActions {
   deleteSession: (id: string) => Promise<void>;
   /** Restores all `deletedSessions`. After a failure they remain, without a timeout. */
   undoDelete: () => Promise<void>;
-  /** Empties `deletedSessions`, as the undo timeout does. */
-  dismissUndo: () => void;
 }
 
 type HistoryContextValue = Omit<HistoryState, 'isUndoRequested'> & HistoryActions;
@@ -65,7 +63,6 @@ export function HistoryProvider({ initialData, children }: HistoryProviderProps)
         dispatch({ type: 'undoRequested' });
         dispatch({ type: 'restored', sessions: await store.restoreSessions(ids) });
       },
-      dismissUndo: () => dispatch({ type: 'undoDismissed' }),
     }),
     [store],
   );
@@ -76,9 +73,9 @@ export function HistoryProvider({ initialData, children }: HistoryProviderProps)
     if (deletedSessions.length === 0 || isUndoRequested) {
       return undefined;
     }
-    const timer = setTimeout(actions.dismissUndo, UNDO_TIMEOUT_MS);
+    const timer = setTimeout(() => dispatch({ type: 'undoExpired' }), UNDO_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [actions, deletedSessions, isUndoRequested]);
+  }, [deletedSessions, isUndoRequested]);
 
   const value = useMemo(
     () => ({ sessions, deletedSessions, hasUnreadableData, ...actions }),

@@ -18,7 +18,7 @@ export type HistoryEvent =
   | { type: 'deleted'; session: Session }
   | { type: 'undoRequested' }
   | { type: 'restored'; sessions: readonly Session[] }
-  | { type: 'undoDismissed' }
+  | { type: 'undoExpired' }
   | { type: 'allDeleted' };
 
 export function createHistoryState({
@@ -52,7 +52,7 @@ export function reduceHistory(state: HistoryState, event: HistoryEvent): History
         sessions: event.sessions.reduce(upsertSession, state.sessions),
         deletedSessions: state.deletedSessions.filter(session => !event.sessions.includes(session)),
       };
-    case 'undoDismissed':
+    case 'undoExpired':
       return { ...state, deletedSessions: [] };
     case 'allDeleted':
       return createHistoryState({ sessions: [], hasUnreadableData: false });

@@ -9,7 +9,7 @@ import type { HistorySummary } from './historySummary';
 import { sumReps } from './repTotals';
 
 /** `grace` is an inactive day that the current streak survived. */
-export type DayStatus = 'active' | 'grace' | 'inactive';
+type DayStatus = 'active' | 'grace' | 'inactive';
 
 export interface Streak {
   /** Length in days. */
