@@ -16,6 +16,9 @@ import { type InferenceResources, loadInferenceResources } from './inferenceReso
 /** iOS reports no error when another app holds the camera; it delivers no frames. */
 const FIRST_FRAME_TIMEOUT_MS = 8000;
 
+/** Shared by all sources, because they share the frame processor runtime and its state. */
+let nextSessionId = 1;
+
 interface PendingStart {
   resolve: () => void;
   reject: (error: PoseSourceError) => void;
@@ -27,7 +30,7 @@ export function createPoseSource(): PoseSource {
   const sessionChanges = createEmitter<void>();
   let resourcesPromise: Promise<InferenceResources> | null = null;
   let session: CaptureSession | null = null;
-  /** Incremented by `stop`, which invalidates the callbacks of every earlier session. */
+  /** Replaced by `stop`, which invalidates the callbacks of every earlier session. */
   let currentSessionId = 0;
   let pendingStart: PendingStart | null = null;
   let firstFrameTimer: ReturnType<typeof setTimeout>;
@@ -44,7 +47,7 @@ export function createPoseSource(): PoseSource {
   }
 
   function stop(): void {
-    currentSessionId += 1;
+    currentSessionId = nextSessionId++;
     resolvePendingStart();
     setSession(null);
   }

@@ -66,7 +66,8 @@ function estimatePose(
   let step = startFrame(tracker, image);
   while (!step.isDone) {
     const request = step.plan.resize;
-    const pixels = resizers[request.resizerIndex].resize(frame, {
+    const { resize } = resizers[request.resizerIndex];
+    const pixels = resize(frame, {
       crop: request.crop,
       scale: request.scale,
       rotation: `${request.rotationDegrees}deg`,
