@@ -4,6 +4,8 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { version as displayedVersion } from '../../app.json';
+import { version } from '../../package.json';
 import type { Check } from './Check';
 import { FONT_PATHS, formatTotalSize, listFiles, readText, SOUND_PATHS } from './project';
 
@@ -18,6 +20,10 @@ const NETWORK_STATEMENTS = [
 ];
 
 export const SOURCE_CHECKS: Check[] = [
+  {
+    description: 'The version in app.json matches package.json',
+    run: () => assert.equal(displayedVersion, version),
+  },
   {
     description: 'Each font contains its file name as a PostScript name',
     run() {
