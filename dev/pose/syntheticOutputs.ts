@@ -6,6 +6,7 @@ import {
   VALUES_PER_ANCHOR,
   getAnchorCenter,
 } from '../../src/pose/detection';
+import { HEATMAP_CELL_COUNT } from '../../src/pose/heatmap';
 import {
   HIP_CENTER_INDEX,
   LANDMARK_COUNT,
@@ -44,7 +45,10 @@ export function createDetectorOutputs(body: SyntheticBody | null): Float32Array[
   return [boxes, scoreLogits];
 }
 
-/** Returns the landmark model's outputs. A world point is the offset from `hipCenter`. */
+/**
+ * Returns the landmark model's outputs. The heatmap has no peak, and a world point is the offset
+ * from `hipCenter`.
+ */
 export function createLandmarkOutputs({
   hipCenter,
   scalePoint,
@@ -63,5 +67,11 @@ export function createLandmarkOutputs({
     HIGH_LOGIT,
   ]);
   const worldPoints = points.flatMap(({ x, y }) => [x - hipCenter.x, y - hipCenter.y, 0]);
-  return [Float32Array.from(landmarks), Float32Array.of(presence), Float32Array.from(worldPoints)];
+  const heatmap = new Float32Array(HEATMAP_CELL_COUNT * LANDMARK_COUNT).fill(-HIGH_LOGIT);
+  return [
+    Float32Array.from(landmarks),
+    Float32Array.of(presence),
+    heatmap,
+    Float32Array.from(worldPoints),
+  ];
 }

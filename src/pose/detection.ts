@@ -1,7 +1,7 @@
 import type { Point } from '../types';
 import { calculateSigmoid, selectOutput } from './modelOutputs';
 import { createBodyRegion, mapPointToImage } from './region';
-import type { Region } from './types';
+import type { BodyRegion, Region } from './types';
 
 export const DETECTOR_INPUT_SIZE = 224;
 
@@ -46,7 +46,7 @@ function findMaxIndex(values: Float32Array): number {
 export function decodeDetection(
   outputs: readonly Float32Array[],
   inputRegion: Region,
-): Region | null {
+): BodyRegion | null {
   'worklet';
   const scoreLogits = selectOutput(outputs, ANCHOR_COUNT);
   const anchorIndex = findMaxIndex(scoreLogits);

@@ -3,10 +3,18 @@ import { clamp } from '../utils/math';
 import { DETECTOR_INPUT_SIZE } from './detection';
 import { LANDMARK_INPUT_SIZE } from './landmarks';
 import { mapRectangleToBuffer, orientSize } from './orientation';
-import type { CameraImage, Region, ResizeRequest } from './types';
+import type { BodyRegion, CameraImage, Region, ResizeRequest } from './types';
 
-/** The landmark model tolerates this tilt, so such a region needs no per-pixel rotation. */
-const MAX_UPRIGHT_ANGLE_RADIANS = (20 * Math.PI) / 180;
+/**
+ * A region within this tilt is treated as upright and needs no per-pixel rotation. It is small
+ * because the landmark model reports less than half of a tilt that its input leaves uncorrected.
+ */
+const MAX_UPRIGHT_ANGLE_RADIANS = (5 * Math.PI) / 180;
+
+/** About twice the tensor's resolution, which keeps the error of nearest-neighbor sampling small. */
+const ROTATION_SOURCE_SIZE = 500;
+/** Android reallocates a buffer for each new crop size, so sizes are multiples of this. */
+const CROP_SIZE_STEP = 16;
 
 // An upright region's size is rounded to a level: the image's short side × 2 ^ (level / 8).
 // Up to level 0 the crop fills the tensor. Each higher level has its own, smaller output size.
@@ -15,19 +23,17 @@ const MIN_SIZE_LEVEL = -24;
 const MAX_SIZE_LEVEL = 14;
 
 const DETECTOR_RESIZER_INDEX = MAX_SIZE_LEVEL + 1;
-const FULL_IMAGE_RESIZER_INDEX = MAX_SIZE_LEVEL + 2;
+const ROTATION_RESIZER_INDEX = MAX_SIZE_LEVEL + 2;
 
 /** The number of resizers needed for none of them to change its output size. */
-export const RESIZER_COUNT = FULL_IMAGE_RESIZER_INDEX + 1;
+export const RESIZER_COUNT = ROTATION_RESIZER_INDEX + 1;
 
 /** How to produce a model's input tensor from one resizer call. */
-export interface InputPlan {
+export type InputPlan = {
   /** The area that the tensor shows, after rounding. */
   region: Region;
   resize: ResizeRequest;
-  /** The position of the resized pixels in the tensor, or null when they need rotation. */
-  tensorOffset: Point | null;
-}
+} & ({ method: 'copy'; tensorOffset: Point } | { method: 'rotate'; uprightCrop: Rectangle });
 
 interface AxisPlan {
   center: number;
@@ -91,19 +97,34 @@ function planUprightInput(
   return {
     region: { center: { x: x.center, y: y.center }, size, angleRadians: 0 },
     resize: createResizeRequest(image, crop, outputSize, resizerIndex),
+    method: 'copy',
     tensorOffset: { x: x.tensorOffset, y: y.tensorOffset },
   };
 }
 
-/** Requests the unscaled image, in which nearest-neighbor sampling has the smallest error. */
-function planRotatedInput(image: CameraImage, region: Region): InputPlan {
+/** Returns the start and length of the crop that covers the visible part of a span. */
+function planCropSpan(start: number, length: number, imageLength: number): [number, number] {
+  'worklet';
+  const visibleStart = clamp(start, 0, imageLength);
+  const visibleEnd = clamp(start + length, 0, imageLength);
+  const stepCount = Math.max(Math.ceil((visibleEnd - visibleStart) / CROP_SIZE_STEP), 1);
+  const cropLength = Math.min(stepCount * CROP_SIZE_STEP, imageLength);
+  const cropStart = Math.round((visibleStart + visibleEnd - cropLength) / 2);
+  return [clamp(cropStart, 0, imageLength - cropLength), cropLength];
+}
+
+function planRotatedInput(image: CameraImage, region: BodyRegion): InputPlan {
   'worklet';
   const imageSize = orientSize(image, image);
-  const crop = { x: 0, y: 0, width: imageSize.width, height: imageSize.height };
+  const [x, width] = planCropSpan(region.bounds.x, region.bounds.width, imageSize.width);
+  const [y, height] = planCropSpan(region.bounds.y, region.bounds.height, imageSize.height);
+  const uprightCrop = { x, y, width, height };
+  const outputSize = { width: ROTATION_SOURCE_SIZE, height: ROTATION_SOURCE_SIZE };
   return {
     region,
-    resize: createResizeRequest(image, crop, imageSize, FULL_IMAGE_RESIZER_INDEX),
-    tensorOffset: null,
+    resize: createResizeRequest(image, uprightCrop, outputSize, ROTATION_RESIZER_INDEX),
+    method: 'rotate',
+    uprightCrop,
   };
 }
 
@@ -116,7 +137,7 @@ export function planDetectorInput(image: CameraImage): InputPlan {
   return planUprightInput(image, center, size, DETECTOR_INPUT_SIZE, DETECTOR_RESIZER_INDEX);
 }
 
-export function planLandmarkInput(image: CameraImage, region: Region): InputPlan {
+export function planLandmarkInput(image: CameraImage, region: BodyRegion): InputPlan {
   'worklet';
   if (Math.abs(region.angleRadians) > MAX_UPRIGHT_ANGLE_RADIANS) {
     return planRotatedInput(image, region);

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../types';
+import type { Point, Rectangle, Size } from '../types';
 import type { InputPlan } from './inputPlan';
 import { orientSize } from './orientation';
 import { mapPointToImage, rotatePoint } from './region';
@@ -30,29 +30,37 @@ function copyRows(source: RgbImage, target: RgbImage, offset: Point): void {
   }
 }
 
-/** Samples `region` of `source` into `target` by nearest neighbor. */
-function sampleRegion(source: RgbImage, target: RgbImage, region: Region): void {
+/**
+ * Samples `region` into `target` by nearest neighbor. `source` is `crop` of the image, stretched.
+ * It fills one column at a time, so that for a plank it reads the larger `source` sequentially.
+ */
+function sampleRegion(source: RgbImage, crop: Rectangle, target: RgbImage, region: Region): void {
   'worklet';
   const { width, height, values: sourceValues } = source;
   const { width: size, values: targetValues } = target;
+  const rowStride = size * 3;
+  const scaleX = width / crop.width;
+  const scaleY = height / crop.height;
   const origin = mapPointToImage(0.5 / size, 0.5 / size, region);
-  const { x: stepX, y: stepY } = rotatePoint(region.size / size, 0, region.angleRadians);
+  const rowStep = rotatePoint(0, region.size / size, region.angleRadians);
+  const stepX = rowStep.x * scaleX;
+  const stepY = rowStep.y * scaleY;
 
-  for (let row = 0; row < size; row++) {
-    const rowX = origin.x - row * stepY;
-    const rowY = origin.y + row * stepX;
-    // The columns at which the row crosses the outermost pixel centers of `source`.
-    const left = (0.5 - rowX) / stepX;
-    const right = (width - 0.5 - rowX) / stepX;
-    const top = (0.5 - rowY) / stepY;
-    const bottom = (height - 0.5 - rowY) / stepY;
-    const firstColumn = Math.ceil(Math.max(0, Math.min(left, right), Math.min(top, bottom)));
-    const lastColumn = Math.floor(Math.min(size - 1, Math.max(left, right), Math.max(top, bottom)));
+  for (let column = 0; column < size; column++) {
+    const startX = (origin.x + column * rowStep.y - crop.x) * scaleX;
+    const startY = (origin.y - column * rowStep.x - crop.y) * scaleY;
+    // The rows at which the column crosses the outermost pixel centers of `source`.
+    const left = (0.5 - startX) / stepX;
+    const right = (width - 0.5 - startX) / stepX;
+    const top = (0.5 - startY) / stepY;
+    const bottom = (height - 0.5 - startY) / stepY;
+    const firstRow = Math.ceil(Math.max(0, Math.min(left, right), Math.min(top, bottom)));
+    const lastRow = Math.floor(Math.min(size - 1, Math.max(left, right), Math.max(top, bottom)));
 
-    let x = rowX + firstColumn * stepX;
-    let y = rowY + firstColumn * stepY;
-    const lastIndex = (row * size + lastColumn) * 3;
-    for (let index = (row * size + firstColumn) * 3; index <= lastIndex; index += 3) {
+    let x = startX + firstRow * stepX;
+    let y = startY + firstRow * stepY;
+    const lastIndex = lastRow * rowStride + column * 3;
+    for (let index = firstRow * rowStride + column * 3; index <= lastIndex; index += rowStride) {
       // eslint-disable-next-line no-bitwise -- Hermes does not inline Math.floor.
       const sourceIndex = ((y | 0) * width + (x | 0)) * 3;
       targetValues[index] = sourceValues[sourceIndex];
@@ -70,8 +78,8 @@ export function writeTensor(tensor: RgbImage, plan: InputPlan, pixels: Float32Ar
   const { width, height } = orientSize(plan.resize.scale, plan.resize);
   const source = { width, height, values: pixels };
   tensor.values.fill(0);
-  if (plan.tensorOffset === null) {
-    sampleRegion(source, tensor, plan.region);
+  if (plan.method === 'rotate') {
+    sampleRegion(source, plan.uprightCrop, tensor, plan.region);
   } else {
     copyRows(source, tensor, plan.tensorOffset);
   }

@@ -1,7 +1,8 @@
 import type { JointName, Point, Point3D, PoseFrame, Size } from '../types';
+import { HEATMAP_CELL_COUNT, refinePoint } from './heatmap';
 import { calculateSigmoid, selectOutput } from './modelOutputs';
-import { createBodyRegion, mapPointToImage, rotatePoint } from './region';
-import type { Region } from './types';
+import { createBodyRegion, fitBoundsVertically, mapPointToImage, rotatePoint } from './region';
+import type { BodyRegion, Region } from './types';
 
 export const LANDMARK_INPUT_SIZE = 256;
 
@@ -16,8 +17,12 @@ const MIN_POSE_PRESENCE = 0.5;
 
 export interface Pose {
   joints: PoseFrame['joints'];
+  /** The positions of `joints` in image pixels. */
+  points: Point[];
+  /** The probability that the input contains a body. */
+  presence: number;
   /** The region that fits the body, for the next inference. */
-  region: Region;
+  region: BodyRegion;
 }
 
 /** A function rather than a constant, because a worklet reads captured objects through a proxy. */
@@ -40,16 +45,6 @@ export function getLandmarkIndices(): [JointName, number][] {
   ];
 }
 
-function readImagePoint(landmarks: Float32Array, index: number, inputRegion: Region): Point {
-  'worklet';
-  const offset = index * VALUES_PER_LANDMARK;
-  return mapPointToImage(
-    landmarks[offset] / LANDMARK_INPUT_SIZE,
-    landmarks[offset + 1] / LANDMARK_INPUT_SIZE,
-    inputRegion,
-  );
-}
-
 function readWorldPoint(worldPoints: Float32Array, index: number, inputRegion: Region): Point3D {
   'worklet';
   const offset = index * VALUES_PER_WORLD_POINT;
@@ -68,15 +63,29 @@ export function decodeLandmarks(
   imageSize: Size,
 ): Pose | null {
   'worklet';
-  if (selectOutput(outputs, 1)[0] < MIN_POSE_PRESENCE) {
+  const presence = selectOutput(outputs, 1)[0];
+  if (presence < MIN_POSE_PRESENCE) {
     return null;
   }
 
   const landmarks = selectOutput(outputs, LANDMARK_COUNT * VALUES_PER_LANDMARK);
+  const heatmap = selectOutput(outputs, LANDMARK_COUNT * HEATMAP_CELL_COUNT);
   const worldPoints = selectOutput(outputs, LANDMARK_COUNT * VALUES_PER_WORLD_POINT);
+  const readImagePoint = (landmarkIndex: number): Point => {
+    const offset = landmarkIndex * VALUES_PER_LANDMARK;
+    const regressed = {
+      x: landmarks[offset] / LANDMARK_INPUT_SIZE,
+      y: landmarks[offset + 1] / LANDMARK_INPUT_SIZE,
+    };
+    const { x, y } = refinePoint(regressed, heatmap, landmarkIndex);
+    return mapPointToImage(x, y, inputRegion);
+  };
+
   const joints: PoseFrame['joints'] = {};
+  const points: Point[] = [];
   for (const [name, index] of getLandmarkIndices()) {
-    const point = readImagePoint(landmarks, index, inputRegion);
+    const point = readImagePoint(index);
+    points.push(point);
     joints[name] = {
       x: point.x / imageSize.width,
       y: point.y / imageSize.height,
@@ -85,8 +94,8 @@ export function decodeLandmarks(
     };
   }
   const region = createBodyRegion(
-    readImagePoint(landmarks, HIP_CENTER_INDEX, inputRegion),
-    readImagePoint(landmarks, SCALE_POINT_INDEX, inputRegion),
+    readImagePoint(HIP_CENTER_INDEX),
+    readImagePoint(SCALE_POINT_INDEX),
   );
-  return { joints, region };
+  return { joints, points, presence, region: fitBoundsVertically(region, points) };
 }

@@ -1,19 +1,32 @@
 import type { Point } from '../types';
-import type { Region } from './types';
+import type { BodyRegion, Region } from './types';
 
 /** The models are trained on the body's bounding circle with a margin of 25 %. */
 const REGION_SIZE_PER_BODY_RADIUS = 2.5;
+/** A fraction of the region's size: about 40 cm for an adult. */
+const VERTICAL_MARGIN = 0.15;
 
 /** `scalePoint` is the point above the head on the body's bounding circle. */
-export function createBodyRegion(hipCenter: Point, scalePoint: Point): Region {
+export function createBodyRegion(hipCenter: Point, scalePoint: Point): BodyRegion {
   'worklet';
   const deltaX = scalePoint.x - hipCenter.x;
   const deltaY = scalePoint.y - hipCenter.y;
+  const size = Math.hypot(deltaX, deltaY) * REGION_SIZE_PER_BODY_RADIUS;
   return {
     center: hipCenter,
-    size: Math.hypot(deltaX, deltaY) * REGION_SIZE_PER_BODY_RADIUS,
+    size,
     angleRadians: Math.atan2(deltaX, -deltaY),
+    bounds: { x: hipCenter.x - size / 2, y: hipCenter.y - size / 2, width: size, height: size },
   };
+}
+
+/** Limits `region.bounds` to the rows around `points`, which halves the pixels of a plank. */
+export function fitBoundsVertically(region: BodyRegion, points: readonly Point[]): BodyRegion {
+  'worklet';
+  const rows = points.map(point => point.y);
+  const top = Math.min(...rows) - region.size * VERTICAL_MARGIN;
+  const bottom = Math.max(...rows) + region.size * VERTICAL_MARGIN;
+  return { ...region, bounds: { ...region.bounds, y: top, height: bottom - top } };
 }
 
 /** Rotates (`x`, `y`) clockwise about the origin, with y pointing down. */

@@ -32,3 +32,8 @@ export interface Region {
   /** Clockwise angle from the image's up direction to the region's. */
   angleRadians: number;
 }
+
+export interface BodyRegion extends Region {
+  /** The part of the upright image that contains the body, with a margin for its movement. */
+  bounds: Rectangle;
+}

@@ -25,7 +25,7 @@ export const MODEL_FILES: Record<PoseModelName, ModelFile> = {
     sourcePath: path.join(SOURCE_DIRECTORY, 'pose_landmark_full.tflite'),
     sourceSha256: 'e9a5c5cb17f736fafd4c2ec1da3b3d331d6edbe8a0d32395855aeb2cdfd64b9f',
     outputPath: path.join(OUTPUT_DIRECTORY, 'pose_landmarks.tflite'),
-    // Landmarks, presence and world points, without the mask and the heatmap.
-    outputNames: ['Identity', 'Identity_1', 'Identity_4'],
+    // Landmarks, presence, heatmap and world points, without the segmentation mask.
+    outputNames: ['Identity', 'Identity_1', 'Identity_3', 'Identity_4'],
   },
 };
