@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, durations, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { useEntranceProgress } from './useEntranceProgress';
 import { useScreenPadding } from './useScreenPadding';
+import { useWindowClass } from './useWindowClass';
 
 const ENTRANCE_DISTANCE = 320;
 
@@ -28,6 +30,7 @@ export function BottomSheet({
   footer,
 }: BottomSheetProps): ReactElement {
   const { paddingTop, paddingBottom } = useScreenPadding();
+  const { isLandscape } = useWindowClass();
   const progress = useEntranceProgress(durations.standard);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
   const sheetStyle = useAnimatedStyle(() => ({
@@ -39,7 +42,7 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={isLandscape ? ['portrait', 'landscape'] : ['portrait']}
       onRequestClose={() => onDismiss?.()}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
@@ -52,7 +55,10 @@ export function BottomSheet({
           />
         )}
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop }]}>
+      <KeyboardAvoider
+        keyboardVerticalOffset={spacing.md - paddingBottom}
+        style={[styles.container, { paddingTop }]}
+      >
         <Animated.View
           onAccessibilityEscape={onDismiss}
           style={[styles.sheet, { paddingBottom }, sheetStyle]}
@@ -71,7 +77,7 @@ export function BottomSheet({
           </ScrollView>
           {footer}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_LINE_HEIGHT_RATIO } from '../theme';
+import { MIN_LINE_HEIGHT_RATIO, textStyles } from '../theme';
 import { AppText, type AppTextProps } from './AppText';
 import { fitFontSize } from './fitFontSize';
 
@@ -20,9 +20,11 @@ interface FittedTextProps extends AppTextProps {
  */
 export function FittedText({ maxFontSize, ...textProps }: FittedTextProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const fontSize = width > 0 ? fitFontSize(textProps.children, width, maxFontSize) : maxFontSize;
+  const { children: text, variant } = textProps;
+  const glyphsWidth = width - (textStyles[variant].letterSpacing ?? 0) * text.length;
+  const fontSize = width > 0 ? fitFontSize(text, glyphsWidth, maxFontSize) : maxFontSize;
   const lineHeight = Math.ceil(fontSize * MIN_LINE_HEIGHT_RATIO);
-  const marginVertical = textProps.variant === 'count' ? -fontSize * DIGIT_MARGIN_RATIO : 0;
+  const marginVertical = variant === 'count' ? -fontSize * DIGIT_MARGIN_RATIO : 0;
   return (
     <View style={styles.container} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <AppText numberOfLines={1} style={{ fontSize, lineHeight, marginVertical }} {...textProps} />

@@ -1,9 +1,15 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-export interface LeaveGuard {
-  /** True while a blocked navigation awaits `confirmLeave` or `cancelLeave`. */
+interface LeaveGuard {
+  /** True from a blocked attempt to go back until `confirmLeave` or `cancelLeave`. */
   isConfirming: boolean;
+  /** Goes back without confirmation. */
   confirmLeave: () => void;
   cancelLeave: () => void;
   /** Dispatches `action` without confirmation. */
@@ -13,10 +19,10 @@ export interface LeaveGuard {
 /** Blocks buttons, gestures and the Android back button from closing a screen with unsaved input. */
 export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [approvedAction, setApprovedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedInput && !approvedAction, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedInput && !approvedAction, () => setIsConfirming(true));
 
   // The action is dispatched after the commit that removes the guard and the confirmation sheet.
   useEffect(() => {
@@ -25,10 +31,15 @@ export function useLeaveGuard(hasUnsavedInput: boolean): LeaveGuard {
     }
   }, [approvedAction, navigation]);
 
+  function leaveScreen(action: NavigationAction): void {
+    setIsConfirming(false);
+    setApprovedAction(previous => previous ?? action);
+  }
+
   return {
-    isConfirming: blockedAction !== null && !approvedAction,
-    confirmLeave: () => setApprovedAction(blockedAction),
-    cancelLeave: () => setBlockedAction(null),
-    leaveScreen: action => setApprovedAction(previous => previous ?? action),
+    isConfirming,
+    confirmLeave: () => leaveScreen(CommonActions.goBack()),
+    cancelLeave: () => setIsConfirming(false),
+    leaveScreen,
   };
 }

@@ -23,7 +23,7 @@ export function PictogramFigure({ exercise }: PictogramFigureProps): ReactElemen
         ry={3.5}
         fillOpacity={0.16}
       />
-      <Path d={backgroundPath} fillOpacity={0.32} />
+      {backgroundPath && <Path d={backgroundPath} fillOpacity={0.32} />}
       <Path d={bodyPath} />
       <Circle cx={headX} cy={headY} r={headRadius} />
       <Path

@@ -9,8 +9,8 @@ export interface PictogramShape {
   head: Circle;
   /** SVG path data of the torso and the limbs nearest to the viewer. */
   bodyPath: string;
-  /** SVG path data of the limbs behind the body, or of an earlier phase of the movement. */
-  backgroundPath: string;
+  /** SVG path data of the limbs behind the body, in a side view. */
+  backgroundPath?: string;
   /** SVG path data of the strokes that indicate the direction of movement. */
   motionPath: string;
   floor: { y: number; halfWidth: number };
@@ -74,11 +74,7 @@ export const PICTOGRAM_SHAPES: Record<Exercise, PictogramShape> = {
       [[57, 67, 7.5], [45, 86, 5.4], [35, 103, 3.7], [29, 106, 2.8]],
       [[63, 67, 7.5], [75, 86, 5.4], [85, 103, 3.7], [91, 106, 2.8]],
     ),
-    backgroundPath: createLimbsPath(
-      [[52, 41, 5.5], [34, 48, 4.2], [17, 46, 3.2]],
-      [[68, 41, 5.5], [86, 48, 4.2], [103, 46, 3.2]],
-    ),
-    motionPath: 'M14 34q1-12 8-21M106 34q-1-12-8-21',
+    motionPath: 'M15 52Q9 32 20 15M24 48Q20 37 24 27M105 52Q111 32 100 15M96 48Q100 37 96 27',
     floor: { y: 115, halfWidth: 36 },
   },
 };

@@ -9,7 +9,10 @@ const READY_HOLD_MS = 1000;
 const REJECTION_DISPLAY_MS = 1500;
 
 function recordAttempt(state: SessionState, attempt: Attempt, monotonicMs: number): SessionState {
-  const next = { ...state, attempts: [...state.attempts, attempt] };
+  const next = {
+    ...state,
+    attempts: [...state.attempts, { ...attempt, endOffsetMs: state.durationMs }],
+  };
   switch (attempt.outcome) {
     case 'counted':
       return { ...next, reps: Math.min(state.reps + 1, MAX_REPS), rejection: null };

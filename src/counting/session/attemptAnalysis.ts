@@ -1,4 +1,5 @@
 import type { Attempt, Cue } from '../../types';
+import type { RecordedAttempt } from './sessionState';
 
 /** The number of failed attempts after which a set without reps gets advice. */
 const MIN_FAILED_ATTEMPT_COUNT = 3;
@@ -32,9 +33,11 @@ export function findBlockingReason(reps: number, attempts: readonly Attempt[]): 
     : null;
 }
 
-/** Returns the mean duration of the counted attempts in milliseconds, or null if there are none. */
-export function calculateMeanRepDuration(attempts: readonly Attempt[]): number | null {
-  const countedAttempts = attempts.filter(attempt => attempt.outcome === 'counted');
-  const totalDurationMs = countedAttempts.reduce((sum, attempt) => sum + attempt.durationMs, 0);
-  return countedAttempts.length > 0 ? totalDurationMs / countedAttempts.length : null;
+/** Returns the mean time per attempt, without the time before the first and after the last. */
+export function calculateMeanRepDuration(attempts: readonly RecordedAttempt[]): number | null {
+  if (attempts.length === 0) {
+    return null;
+  }
+  const startOffsetMs = attempts[0].endOffsetMs - attempts[0].durationMs;
+  return (attempts[attempts.length - 1].endOffsetMs - startOffsetMs) / attempts.length;
 }

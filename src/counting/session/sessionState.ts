@@ -20,6 +20,11 @@ export interface Clock {
 /** Only `auto` ends without a tap. `inactivity` releases the camera. */
 export type PauseReason = 'auto' | 'manual' | 'interruption' | 'inactivity';
 
+export type RecordedAttempt = Attempt & {
+  /** The session's `durationMs` when the attempt ended. */
+  endOffsetMs: number;
+};
+
 /** The state of a Camera Session. Fields that end in `AtMs` are on the monotonic clock. */
 export interface SessionState extends LiveRepState, CountingConfig {
   id: string;
@@ -40,7 +45,7 @@ export interface SessionState extends LiveRepState, CountingConfig {
   counter: RepCounter;
   formStatus: FormStatus;
   /** Excludes the attempts that precede a restored draft. */
-  attempts: readonly Attempt[];
+  attempts: readonly RecordedAttempt[];
   /** The rejection to display, if any. */
   rejection: { reason: RejectionReason; expiresAtMs: number } | null;
   /** The count that the user entered on the summary, if any. */

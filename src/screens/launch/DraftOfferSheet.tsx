@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import type { ConfirmationHandlers } from '../../components/ConfirmationSheet';
 import { DiscardSetSheet } from '../../components/DiscardSetSheet';
 import { SaveEmptySetSheet } from '../../components/SaveEmptySetSheet';
 import { SessionRowContent } from '../../components/SessionRowContent';
-import { useWriteAction } from '../../components/useWriteAction';
+import { useWriteAction, type WriteAction } from '../../components/useWriteAction';
 import { useDraft, useHistory } from '../../context';
 import { colors, radii, spacing } from '../../theme';
 import type { Session } from '../../types';
@@ -24,25 +25,22 @@ export function DraftOfferSheet({ session, onResume }: DraftOfferSheetProps): Re
   const [confirmation, setConfirmation] = useState<'save' | 'discard' | null>(null);
   const hasReps = session.reps > 0;
 
-  async function saveSet(): Promise<void> {
+  const discard = useWriteAction(removeDraft);
+  const save = useWriteAction(async () => {
     await saveSession(session);
     await removeDraft();
-  }
-  const save = useWriteAction(saveSet);
-  const discard = useWriteAction(removeDraft);
+  });
 
-  if (confirmation === 'save') {
-    return <SaveEmptySetSheet onConfirm={saveSet} onCancel={() => setConfirmation(null)} />;
+  function createHandlers(action: WriteAction): ConfirmationHandlers {
+    return {
+      onCancel: () => setConfirmation(null),
+      onConfirm() {
+        setConfirmation(null);
+        action.run();
+      },
+    };
   }
-  if (confirmation === 'discard') {
-    return (
-      <DiscardSetSheet
-        reps={session.reps}
-        onConfirm={removeDraft}
-        onCancel={() => setConfirmation(null)}
-      />
-    );
-  }
+
   return (
     <BottomSheet
       title="Pick up where you left off?"
@@ -67,6 +65,11 @@ export function DraftOfferSheet({ session, onResume }: DraftOfferSheetProps): Re
       <View accessible style={styles.session}>
         <SessionRowContent session={session} isBest={false} />
       </View>
+      {/* Nested, since iOS cannot replace one modal with another in the same commit. */}
+      {confirmation === 'save' && <SaveEmptySetSheet {...createHandlers(save)} />}
+      {confirmation === 'discard' && (
+        <DiscardSetSheet reps={session.reps} {...createHandlers(discard)} />
+      )}
     </BottomSheet>
   );
 }

@@ -26,7 +26,7 @@ export function EntryFields({ session, values, errors, onChange }: EntryFieldsPr
   const { scrollViewProps, getFieldHandlers } = useFieldScrolling();
   const isManual = session.source === 'manual';
   return (
-    <ScrollContent keyboardDismissMode="interactive" {...scrollViewProps}>
+    <ScrollContent {...scrollViewProps}>
       {isManual ? (
         <FormField label="Exercise">
           <SegmentedControl

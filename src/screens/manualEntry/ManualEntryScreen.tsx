@@ -1,11 +1,11 @@
-import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Screen } from '../../components/Screen';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useWriteAction } from '../../components/useWriteAction';
@@ -46,16 +46,12 @@ export function ManualEntryScreen({
   const guard = useLeaveGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
   const save = useWriteAction(async () => {
     await saveSession(applyEntry(values, session, new Date()));
-    guard.leaveScreen(CommonActions.goBack());
+    guard.confirmLeave();
   });
 
   return (
     <Screen>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={spacing.sm}
-        style={styles.form}
-      >
+      <KeyboardAvoider keyboardVerticalOffset={spacing.sm} style={styles.form}>
         <EntryHeader title={sessionId ? 'Edit set' : 'Log a set'} onCancel={navigation.goBack} />
         <EntryFields
           session={session}
@@ -66,7 +62,7 @@ export function ManualEntryScreen({
         <ActionBar hasWriteFailed={save.hasFailed}>
           <Button label="Save" isDisabled={!isValid} isBusy={save.isPending} onPress={save.run} />
         </ActionBar>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
       {guard.isConfirming && (
         <ConfirmationSheet
           title="Discard your changes?"

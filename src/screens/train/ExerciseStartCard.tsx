@@ -66,7 +66,7 @@ export function ExerciseStartCard({
             </View>
           </View>
           <View style={styles.pictogram}>
-            <Pictogram exercise={exercise} size={isCompact ? 88 : 104} />
+            <Pictogram exercise={exercise} size={isCompact ? 88 : 102} />
           </View>
         </View>
         <View style={styles.startPill}>
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
   body: {
     flexGrow: 1,
-    gap: spacing.sm,
+    gap: spacing.xs,
     justifyContent: 'space-between',
     padding: spacing.gutter,
     paddingBottom: spacing.md,

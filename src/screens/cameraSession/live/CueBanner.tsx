@@ -52,6 +52,7 @@ export function CueBanner({ height, isBestHighlighted }: CueBannerProps): ReactE
             align="center"
             numberOfLines={1}
             maxFontSizeMultiplier={1}
+            style={styles.label}
           >
             {label}
           </AppText>
@@ -77,4 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   text: { flex: 1 },
+  label: { marginBottom: -spacing.xs },
 });

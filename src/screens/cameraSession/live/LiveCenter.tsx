@@ -60,7 +60,13 @@ export function LiveCenter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
   content: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
   depthColumn: { justifyContent: 'center' },
   pauseNotice: {

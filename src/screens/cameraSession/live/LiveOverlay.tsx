@@ -16,7 +16,7 @@ const COMPACT_COUNT_FONT_SIZE = 160;
 const COUNT_COLUMN_RATIO = 1.38;
 /** The combined height of the status row above the count and the caption below it. */
 const COUNT_SURROUND_HEIGHT = 68;
-const SCRIM_FADE_LENGTH = 72;
+const SCRIM_FADE_LENGTH = 130;
 
 interface LiveOverlayProps {
   onClose: () => void;

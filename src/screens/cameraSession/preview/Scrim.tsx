@@ -32,6 +32,11 @@ export function Scrim({ edge, opaqueLength, fadeLength }: ScrimProps): ReactElem
           <LinearGradient id={gradientId} x1={0} y1={0} x2={isTop ? 0 : 1} y2={isTop ? 1 : 0}>
             <Stop offset={(opaqueLength * 0.5) / length} stopColor={colors.page} stopOpacity={1} />
             <Stop offset={opaqueLength / length} stopColor={colors.page} stopOpacity={0.62} />
+            <Stop
+              offset={1 - (fadeLength * 0.45) / length}
+              stopColor={colors.page}
+              stopOpacity={0.16}
+            />
             <Stop offset={1} stopColor={colors.page} stopOpacity={0} />
           </LinearGradient>
         </Defs>

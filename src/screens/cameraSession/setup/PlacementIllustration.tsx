@@ -70,7 +70,7 @@ export function PlacementIllustration({
         y={85}
         textAnchor="middle"
         fill={colors.text}
-        fontFamily={fontFamilies[700]}
+        fontFamily={fontFamilies[400]}
         fontSize={11}
       >
         2–3 m

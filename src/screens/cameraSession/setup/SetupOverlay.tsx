@@ -14,6 +14,7 @@ import { STRICTNESS_LABELS } from '../../../utils/labels';
 import { Countdown } from '../preview/Countdown';
 import { Scrim } from '../preview/Scrim';
 import { useSessionController, useSessionValue } from '../state/SessionContext';
+import { FramingGuide } from './FramingGuide';
 import { StrictnessSheet } from './StrictnessSheet';
 
 const COUNTDOWN_SIZE = 224;
@@ -31,6 +32,7 @@ export function SetupOverlay({ isRunning, onClose }: SetupOverlayProps): ReactEl
   const strictness = useSessionValue(state => state.strictness);
   const camera = useSessionValue(state => state.camera);
   const isPickerOpen = useSessionValue(state => state.isPickerOpen);
+  const isFrameEmpty = useSessionValue(state => state.tracker.framing.status === 'noBody');
   const isLocked = !useSessionValue(isConfigurable);
 
   function selectStrictness(selectedStrictness: Strictness): void {
@@ -68,11 +70,11 @@ export function SetupOverlay({ isRunning, onClose }: SetupOverlayProps): ReactEl
         trailing={controls}
       />
       <View style={styles.center}>
-        {isRunning ? (
-          <Countdown size={COUNTDOWN_SIZE} />
-        ) : (
+        {!isRunning && (
           <ActivityIndicator size="large" color={colors.mint} aria-label="Starting the camera" />
         )}
+        {isRunning && isFrameEmpty && <FramingGuide />}
+        <Countdown size={COUNTDOWN_SIZE} />
       </View>
       {isPickerOpen && <StrictnessSheet value={strictness} onSelect={selectStrictness} />}
     </View>

@@ -10,6 +10,7 @@ import { useWindowClass } from '../../../components/useWindowClass';
 import { useWriteAction } from '../../../components/useWriteAction';
 import { useHistory } from '../../../context';
 import {
+  calculateMeanRepDuration,
   createSessionRecord,
   findBlockingReason,
   getDurationSec,
@@ -42,12 +43,11 @@ export function Summary({ onSaved, onDiscard }: SummaryProps): ReactElement {
   const hasNewBest = isNewBest(reps, previousBest);
   const blockingReason = findBlockingReason(reps, attempts);
 
-  async function saveSet(): Promise<void> {
-    await saveSession(createSessionRecord(state, new Date()));
+  const save = useWriteAction(async () => {
     setIsConfirmingEmptySet(false);
+    await saveSession(createSessionRecord(state, new Date()));
     onSaved(state.id);
-  }
-  const save = useWriteAction(saveSet);
+  });
 
   return (
     <Screen glowColor={hasNewBest ? colors.gold : exerciseColors[exercise]}>
@@ -64,7 +64,7 @@ export function Summary({ onSaved, onDiscard }: SummaryProps): ReactElement {
             <SummaryMetrics
               durationSec={getDurationSec(state)}
               rejected={rejected}
-              attempts={attempts}
+              meanRepDurationMs={calculateMeanRepDuration(attempts)}
             />
             {blockingReason && <NoRepsAdvice reason={blockingReason} />}
             {attempts.length > 0 && <DepthCard attempts={attempts} />}
@@ -80,7 +80,7 @@ export function Summary({ onSaved, onDiscard }: SummaryProps): ReactElement {
         </View>
       </View>
       {isConfirmingEmptySet && (
-        <SaveEmptySetSheet onConfirm={saveSet} onCancel={() => setIsConfirmingEmptySet(false)} />
+        <SaveEmptySetSheet onConfirm={save.run} onCancel={() => setIsConfirmingEmptySet(false)} />
       )}
     </Screen>
   );

@@ -3,23 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { calculateMeanRepDuration } from '../../../counting/session';
 import { colors, spacing } from '../../../theme';
-import type { Attempt } from '../../../types';
 import { formatDuration, formatInteger, formatSeconds } from '../../../utils/formatNumber';
 
 interface SummaryMetricsProps {
   durationSec: number;
   rejected: number;
-  attempts: readonly Attempt[];
+  meanRepDurationMs: number | null;
 }
 
 export function SummaryMetrics({
   durationSec,
   rejected,
-  attempts,
+  meanRepDurationMs,
 }: SummaryMetricsProps): ReactElement {
-  const meanRepDurationMs = calculateMeanRepDuration(attempts);
   const metrics = [
     { label: 'Duration', value: formatDuration(durationSec) },
     {
