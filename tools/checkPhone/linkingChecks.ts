@@ -97,8 +97,9 @@ export function createLinkingChecks(outputDirectory: string): Check[] {
       description: 'iOS: codegen generates the header of every library',
       async run() {
         await runReactNativeCli(['codegen', '--platform=ios', `--outputPath=${outputDirectory}`]);
+        const codegenDirectory = path.join(outputDirectory, 'build/generated/ios/ReactCodegen');
         for (const { name } of listCodegenLibraries()) {
-          const headerPath = `${outputDirectory}/build/generated/ios/ReactCodegen/${name}/${name}.h`;
+          const headerPath = path.join(codegenDirectory, name, `${name}.h`);
           assert(existsSync(headerPath), `${headerPath} was not generated.`);
         }
       },

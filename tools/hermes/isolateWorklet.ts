@@ -20,11 +20,9 @@ function isCompiledWorklet(candidate: UnknownFunction): candidate is CompiledWor
 
 function copyFunction(original: UnknownFunction): UnknownFunction {
   if (!isCompiledWorklet(original)) {
-    return () => {
-      throw new Error(`Function "${original.name}" has no 'worklet' directive.`);
-    };
+    throw new Error(`Function "${original.name}" has no 'worklet' directive.`);
   }
-  // eslint-disable-next-line no-new-func -- worklets-core evaluates this source in the global scope.
+  // eslint-disable-next-line no-new-func -- worklets-core evaluates it in the global scope.
   const evaluated: UnknownFunction = new Function(`return (${original.__initData.code}\n);`)();
   return evaluated.bind({ __closure: copyValue(original.__closure) });
 }
@@ -44,8 +42,8 @@ function copyValue(value: unknown): unknown {
 
 /**
  * Rebuilds `worklet` as worklets-core does for another runtime: from its source text, outside its
- * module, with a deep copy of its closure. Copied objects keep only their enumerable properties,
- * and a captured function without the 'worklet' directive throws when called.
+ * module, with a deep copy of its closure. Copied objects keep only their enumerable properties.
+ * Throws for any captured function without the directive; the phone would throw only on a call.
  */
 export function isolateWorklet<Worklet extends (...parameters: never[]) => unknown>(
   worklet: Worklet,

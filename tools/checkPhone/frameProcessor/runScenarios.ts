@@ -11,8 +11,15 @@ import { createSceneImage, createSyntheticModels, SCALE_POINTS } from './synthet
 const BUFFER_SIZE = { width: 320, height: 240 };
 const FRAME_INTERVAL_MS = 33;
 
-/** An empty room, detection, tracking, loss of tracking and recovery. */
-const MARKERS = [null, { x: 0.5, y: 0.5 }, { x: 0.53, y: 0.46 }, null, { x: 0.47, y: 0.52 }];
+/** An empty room, detection, tracking, a jump, loss of tracking and recovery. */
+const MARKERS = [
+  null,
+  { x: 0.5, y: 0.5 },
+  { x: 0.53, y: 0.46 },
+  { x: 0.25, y: 0.7 },
+  null,
+  { x: 0.47, y: 0.52 },
+];
 
 interface Scenario extends BufferOrientation {
   scalePoint: Point;

@@ -9,7 +9,7 @@ import {
 import type { CameraPosition } from '../../../types';
 import { clamp } from '../../../utils/math';
 
-/** 4:3 uses the whole sensor. The resize plugin converts every pixel, so a larger size is slower. */
+/** 4:3 uses the whole sensor. The resize plugin converts every pixel on every call. */
 const VIDEO_SIZE = { width: 640, height: 480 };
 const MAX_FPS = 30;
 /** Lets auto-exposure lengthen the exposure in low light. */
@@ -19,7 +19,7 @@ export function findCameraDevice(camera: CameraPosition): CameraDevice | undefin
   return getCameraDevice(Camera.getAvailableCameraDevices(), camera === 'rear' ? 'back' : 'front');
 }
 
-/** Returns the supported format and frame rate range of `device` that are closest to the targets. */
+/** Returns the format and the frame rate range of `device` that are closest to the targets. */
 export function selectCaptureSettings(device: CameraDevice): Pick<CameraProps, 'format' | 'fps'> {
   const format = getCameraFormat(device, [
     { videoResolution: VIDEO_SIZE },

@@ -36,7 +36,7 @@ export function calculateBufferRotation(
   return normalizeDegrees(isReversed ? sensorDegrees + phoneDegrees : sensorDegrees - phoneDegrees);
 }
 
-/** The preview follows the screen, which differs from the phone's orientation under rotation lock. */
+/** The preview follows the screen, which does not follow the phone under rotation lock. */
 export function calculatePreviewTransform(
   device: CameraDevice,
   phoneOrientation: Orientation,

@@ -29,17 +29,17 @@ interface PoseWorkletOptions {
   sendError: (message: string) => void;
 }
 
-interface SessionState {
-  sessionId: number;
+interface TrackingState {
+  key: string;
   tracker: PoseTracker;
   /** The estimated time at which the last inference ended, on the camera's clock. */
   inferenceEndMs: number;
 }
 
-/** The frame processor runtime's global object. Captured objects are copies, so state is kept here. */
+/** The worklet runtime's global object. Captured objects are copies, so state is kept here. */
 interface WorkletGlobal {
   performance: { now(): number };
-  poseSessionState?: SessionState;
+  poseTrackingState?: TrackingState;
 }
 
 function getWorkletGlobal(): WorkletGlobal {
@@ -47,13 +47,15 @@ function getWorkletGlobal(): WorkletGlobal {
   return globalThis as unknown as WorkletGlobal;
 }
 
-function getSessionState(sessionId: number): SessionState {
+/** Returns a new state for a new session or rotation, since the tracked region is then invalid. */
+function getTrackingState(sessionId: number, rotationDegrees: QuarterTurnDegrees): TrackingState {
   'worklet';
   const workletGlobal = getWorkletGlobal();
-  if (workletGlobal.poseSessionState?.sessionId !== sessionId) {
-    workletGlobal.poseSessionState = { sessionId, tracker: createPoseTracker(), inferenceEndMs: 0 };
+  const key = `${sessionId}/${rotationDegrees}`;
+  if (workletGlobal.poseTrackingState?.key !== key) {
+    workletGlobal.poseTrackingState = { key, tracker: createPoseTracker(), inferenceEndMs: 0 };
   }
-  return workletGlobal.poseSessionState;
+  return workletGlobal.poseTrackingState;
 }
 
 function estimatePose(
@@ -86,7 +88,8 @@ export function createPoseWorklet(options: PoseWorkletOptions): (frame: Frame) =
   return frame => {
     'worklet';
     try {
-      const state = getSessionState(options.sessionId);
+      const rotationDegrees = options.bufferRotation.value;
+      const state = getTrackingState(options.sessionId, rotationDegrees);
       const timestampMs = frame.timestamp / options.timestampUnitsPerMs;
       // Android queues the frames that arrive during inference.
       const queueDelayMs = Math.max(state.inferenceEndMs - timestampMs, 0);
@@ -99,7 +102,7 @@ export function createPoseWorklet(options: PoseWorkletOptions): (frame: Frame) =
       const poseFrame = estimatePose(options.resources, state.tracker, frame, {
         width: frame.width,
         height: frame.height,
-        rotationDegrees: options.bufferRotation.value,
+        rotationDegrees,
         isMirrored: options.isMirrored,
         timestampMs,
       });

@@ -13,7 +13,7 @@ import { createPoseWorklet } from './createPoseWorklet';
 
 const NANOSECONDS_PER_MS = 1e6;
 
-/** Returns one frame processor per `session`. A change of `phoneOrientation` does not replace it. */
+/** Returns one frame processor per `session`, which follows changes of `phoneOrientation`. */
 export function usePoseFrameProcessor(
   session: CaptureSession,
   phoneOrientation: Orientation,

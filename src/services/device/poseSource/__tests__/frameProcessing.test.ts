@@ -94,6 +94,19 @@ describe('tracking state', () => {
     expect(phone.models.detector).toHaveBeenCalledTimes(1);
   });
 
+  it('is reset by a rotation of the phone', async () => {
+    const phone = renderPhone();
+    await phone.start();
+    await phone.deliverFrame({ timestampMs: 1000 });
+    jest.clearAllMocks();
+
+    phone.rotate({ phoneDegrees: 90, screenDegrees: 90 });
+    await phone.deliverFrame({ timestampMs: 1033, phoneDegrees: 90 });
+
+    expect(phone.models.detector).toHaveBeenCalledTimes(1);
+    expect(phone.models.landmarks).toHaveBeenCalledTimes(1);
+  });
+
   it('is reset by start', async () => {
     const phone = renderPhone();
     await phone.start();
