@@ -46,9 +46,14 @@ export class FakePoseSource implements PoseSource {
     );
   };
 
-  /** Replaces the script. Each frame is emitted with the current time as `t`. */
+  /** Replaces the script. */
   playFrames(frames: Iterable<PoseFrame>): void {
     this.script = frames[Symbol.iterator]();
+  }
+
+  /** Emits `frame` immediately, with the current time as `t`. */
+  emitFrame(frame: PoseFrame): void {
+    this.frames.emit({ ...frame, t: performance.now() });
   }
 
   /** Simulates a failure of the running source. */
@@ -97,7 +102,7 @@ export class FakePoseSource implements PoseSource {
   private emitNextFrame(): void {
     const next = this.script.next();
     if (!next.done) {
-      this.frames.emit({ ...next.value, t: performance.now() });
+      this.emitFrame(next.value);
     }
   }
 }
