@@ -45,6 +45,8 @@ function interpolateValue(lower: number, upper: number, { upperWeight }: Sample)
 }
 
 function scaleCrop({ data, width }: RgbaImage, crop: Rectangle, scale: Size): Float32Array {
+  // In a Jest sandbox, each read of a global costs more than the interpolation.
+  const { round } = Math;
   const columns = createSamples(crop.x, crop.width, scale.width);
   const output = new Float32Array(scale.width * scale.height * 3);
   let outputIndex = 0;
@@ -57,7 +59,7 @@ function scaleCrop({ data, width }: RgbaImage, crop: Rectangle, scale: Size): Fl
         const right = column.upperIndex * 4 + channel;
         const topValue = interpolateValue(data[top + left], data[top + right], column);
         const bottomValue = interpolateValue(data[bottom + left], data[bottom + right], column);
-        output[outputIndex++] = Math.round(interpolateValue(topValue, bottomValue, row)) / 255;
+        output[outputIndex++] = round(interpolateValue(topValue, bottomValue, row)) / 255;
       }
     }
   }

@@ -18,6 +18,8 @@ async function fillCache(tasksByCachePath: Map<string, PoseTask>): Promise<void>
     name: 'estimateVideoPoses',
     // The TypeScript loader is not inherited by worker threads.
     runtime: 'child_process',
+    // Without this, a worker has no PATH in which to find ffmpeg.
+    env: process.env as Record<string, string>,
     minThreads: 1,
     maxThreads: availableParallelism(),
   });
