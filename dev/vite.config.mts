@@ -15,6 +15,7 @@ const workletsPlugin: Plugin = {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: ['react-native-worklets/plugin'],
         sourceMaps: true,
       });
@@ -34,6 +35,8 @@ export default defineConfig(({ mode }) => ({
   },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
+    // The dependency scan does not enter the worker that imports it.
+    include: ['@litertjs/core'],
     rolldownOptions: { plugins: [workletsPlugin], resolve: { extensions: EXTENSIONS } },
   },
   server: { host: '127.0.0.1' },

@@ -20,7 +20,7 @@ export function BrowserDateTimePicker({
   const parts = { date: format(value, PATTERNS.date), time: format(value, PATTERNS.time) };
 
   function handleChange(text: string): void {
-    const { date, time } = { ...parts, [mode]: text };
+    const { date, time }: typeof parts = { ...parts, [mode]: text };
     onChange(parse(`${date} ${time}`, `${PATTERNS.date} ${PATTERNS.time}`, value));
   }
 

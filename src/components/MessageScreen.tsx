@@ -34,7 +34,7 @@ export function MessageScreen({
   children,
 }: MessageScreenProps): ReactElement {
   const { isCompact, isLandscape } = useWindowClass();
-  const tileSize = isCompact || isLandscape ? 64 : 96;
+  const tileSize = isCompact ? 64 : 96;
   const illustration = (
     <IconTile color={color} size={tileSize}>
       <Icon color={color} size={tileSize / 2} strokeWidth={1.8} />
@@ -46,7 +46,7 @@ export function MessageScreen({
         <TopBar leading={<IconButton icon={CloseIcon} label="Close" onPress={onClose} />} />
       )}
       <ScrollContent>
-        <EmptyState illustration={illustration} title={title} message={message}>
+        <EmptyState illustration={!isLandscape && illustration} title={title} message={message}>
           {children}
         </EmptyState>
       </ScrollContent>

@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { CheckIcon, PauseIcon, PlayIcon } from '../../../components/icons';
-import { useScreenPadding } from '../../../components/useScreenPadding';
 import { useWindowClass } from '../../../components/useWindowClass';
 import { spacing } from '../../../theme';
 import { useSessionController, useSessionValue } from '../state/SessionContext';
 import { CueBanner } from './CueBanner';
 
-/** In landscape the controls overlay the image, and `LiveOverlay` leaves this height free. */
-export const LANDSCAPE_CONTROLS_HEIGHT = 78;
-const PORTRAIT_BANNER_HEIGHT = 94;
-const COMPACT_BANNER_HEIGHT = 76;
+const BANNER_HEIGHTS = {
+  portrait: { regular: 94, compact: 76 },
+  landscape: { regular: 84, compact: 66 },
+};
 
 interface LiveControlsProps {
   isBestHighlighted: boolean;
@@ -20,24 +19,14 @@ interface LiveControlsProps {
 
 export function LiveControls({ isBestHighlighted }: LiveControlsProps): ReactElement {
   const { isCompact, isLandscape } = useWindowClass();
-  const { paddingBottom, paddingLeft, paddingRight } = useScreenPadding();
   const { dispatch } = useSessionController();
   const isPaused = useSessionValue(state => state.phase === 'paused');
-  const portraitHeight = isCompact ? COMPACT_BANNER_HEIGHT : PORTRAIT_BANNER_HEIGHT;
+  const { regular, compact } = isLandscape ? BANNER_HEIGHTS.landscape : BANNER_HEIGHTS.portrait;
 
   return (
-    <View
-      style={[
-        styles.controls,
-        isLandscape && styles.landscape,
-        { paddingBottom, paddingLeft, paddingRight },
-      ]}
-    >
+    <View style={[styles.controls, isLandscape && styles.landscape]}>
       <View style={isLandscape && styles.fill}>
-        <CueBanner
-          height={isLandscape ? LANDSCAPE_CONTROLS_HEIGHT : portraitHeight}
-          isBestHighlighted={isBestHighlighted}
-        />
+        <CueBanner height={isCompact ? compact : regular} isBestHighlighted={isBestHighlighted} />
       </View>
       <View style={[styles.buttons, isLandscape && styles.landscapeButtons]}>
         <Button
@@ -60,8 +49,8 @@ export function LiveControls({ isBestHighlighted }: LiveControlsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 10, marginHorizontal: spacing.gutter, paddingTop: 10 },
-  landscape: { bottom: 0, flexDirection: 'row', left: 0, position: 'absolute', right: 0 },
+  controls: { gap: 10, marginHorizontal: spacing.gutter },
+  landscape: { flexDirection: 'row' },
   fill: { flex: 1 },
   buttons: { flexDirection: 'row', gap: 10 },
   landscapeButtons: { minWidth: '34%' },

@@ -1,83 +1,44 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useScreenPadding } from '../../../components/useScreenPadding';
 import { useWindowClass } from '../../../components/useWindowClass';
+import { isCounting } from '../../../counting/session';
 import { spacing } from '../../../theme';
-import { Scrim } from '../preview/Scrim';
-import { LiveCenter } from './LiveCenter';
-import { LANDSCAPE_CONTROLS_HEIGHT } from './LiveControls';
-import { RepCount } from './RepCount';
-import { StatusPills } from './StatusPills';
+import { TopScrim } from '../preview/TopScrim';
+import { useSessionValue } from '../state/SessionContext';
+import { DepthBar } from './DepthBar';
+import { LiveHeader } from './LiveHeader';
+import { LivePrompt } from './LivePrompt';
 
-const COUNT_FONT_SIZE = 184;
-const COMPACT_COUNT_FONT_SIZE = 160;
-/** The width of two digits, in em. */
-const COUNT_COLUMN_RATIO = 1.38;
-/** The combined height of the status row above the count and the caption below it. */
-const COUNT_SURROUND_HEIGHT = 68;
-const SCRIM_FADE_LENGTH = 130;
+const SCRIM_FADE_HEIGHT = 120;
 
 interface LiveOverlayProps {
   onClose: () => void;
 }
 
-/** Arranges the count, the status and the depth bar over the camera image. */
+/** The content over the camera image after the set has started. */
 export function LiveOverlay({ onClose }: LiveOverlayProps): ReactElement {
-  const { isCompact, isLandscape } = useWindowClass();
-  const padding = useScreenPadding();
-  const fontSize = isCompact ? COMPACT_COUNT_FONT_SIZE : COUNT_FONT_SIZE;
-  const statusRow = (
-    <View style={[styles.statusRow, isLandscape && styles.landscapeStatusRow]}>
-      <StatusPills onClose={onClose} />
-    </View>
-  );
-
-  if (isLandscape) {
-    const columnWidth = fontSize * COUNT_COLUMN_RATIO;
-    const paddingBottom = padding.paddingBottom + LANDSCAPE_CONTROLS_HEIGHT;
-    return (
-      <View style={[styles.overlay, styles.landscape, padding, { paddingBottom }]}>
-        <Scrim
-          edge="left"
-          opaqueLength={padding.paddingLeft + columnWidth}
-          fadeLength={SCRIM_FADE_LENGTH}
-        />
-        <View style={[styles.countColumn, { width: columnWidth }]}>
-          <RepCount fontSize={fontSize} />
-        </View>
-        <View style={styles.fill}>
-          {statusRow}
-          <LiveCenter />
-        </View>
-      </View>
-    );
-  }
+  const { isLandscape } = useWindowClass();
+  const isActive = useSessionValue(isCounting);
   return (
-    <View style={[styles.overlay, { paddingTop: padding.paddingTop }]}>
-      <Scrim
-        edge="top"
-        opaqueLength={padding.paddingTop + fontSize + COUNT_SURROUND_HEIGHT}
-        fadeLength={SCRIM_FADE_LENGTH}
-      />
-      {statusRow}
-      <RepCount fontSize={fontSize} />
-      <LiveCenter />
+    <View style={StyleSheet.absoluteFill}>
+      {!isLandscape && (
+        <TopScrim fadeHeight={SCRIM_FADE_HEIGHT}>
+          <LiveHeader onClose={onClose} />
+        </TopScrim>
+      )}
+      <View style={[styles.row, !isLandscape && styles.portraitRow]}>
+        <ScrollView bounces={false} contentContainerStyle={styles.prompt}>
+          <LivePrompt />
+        </ScrollView>
+        {isActive && !isLandscape && <DepthBar />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: StyleSheet.absoluteFillObject,
-  landscape: { flexDirection: 'row' },
-  fill: { flex: 1 },
-  countColumn: { justifyContent: 'center' },
-  statusRow: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  landscapeStatusRow: { justifyContent: 'flex-end', paddingBottom: 0 },
+  row: { flex: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  portraitRow: { paddingHorizontal: spacing.gutter },
+  prompt: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
 });

@@ -21,7 +21,7 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
   const best = usePersonalBest();
 
   return (
-    <View>
+    <View style={styles.container}>
       <ScaleIn accessible aria-label={formatCount(reps, 'rep')} initialScale={1.16} trigger={reps}>
         <FittedText variant="count" align="center" maxFontSize={fontSize}>
           {formatInteger(reps)}
@@ -44,6 +44,7 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center' },
   newBest: {
     alignItems: 'center',
     flexDirection: 'row',

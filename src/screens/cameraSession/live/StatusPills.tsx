@@ -20,7 +20,7 @@ export function StatusPills({ onClose }: StatusPillsProps): ReactElement {
   const isActive = useSessionValue(isCounting);
   const isStable = useSessionValue(state => state.stable);
   return (
-    <>
+    <View style={styles.row}>
       <View accessible role="timer" aria-label={`Time ${duration}`} style={pillStyles.pill}>
         <AppText variant="number">{duration}</AppText>
       </View>
@@ -34,11 +34,12 @@ export function StatusPills({ onClose }: StatusPillsProps): ReactElement {
       ) : (
         <IconButton icon={CloseIcon} label="Close" variant="opaque" onPress={onClose} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
   dot: { backgroundColor: colors.mint, borderRadius: radii.pill, height: 9, width: 9 },
   unstableDot: { backgroundColor: colors.amber },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../../components/useLayoutSize';
 import { useWindowClass } from '../../../components/useWindowClass';
 import { useServices } from '../../../context';
+import { radii } from '../../../theme';
 import type { PreviewTransform } from '../../../types';
 import { calculateImageBounds } from '../../../utils/previewProjection';
 import { SkeletonOverlay } from './SkeletonOverlay';
@@ -35,7 +36,9 @@ export function CameraPreview({ isRunning, children }: CameraPreviewProps): Reac
   const { width, height } = calculateImageBounds(containerSize, aspectRatio, transform);
   return (
     <View style={[styles.container, isLandscape && styles.centered]} onLayout={handleLayout}>
-      <View style={{ width, height }}>
+      <View
+        style={[{ width, height }, (isLandscape || width < containerSize.width) && styles.rounded]}
+      >
         <poseSource.Preview onTransformChange={setTransform} />
         {isRunning && <SkeletonOverlay width={width} height={height} transform={transform} />}
       </View>
@@ -47,4 +50,5 @@ export function CameraPreview({ isRunning, children }: CameraPreviewProps): Reac
 const styles = StyleSheet.create({
   container: { alignItems: 'center', flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   centered: { justifyContent: 'center' },
+  rounded: { borderRadius: radii.sheet, overflow: 'hidden' },
 });

@@ -5,19 +5,17 @@ import { IconButton } from '../../../components/IconButton';
 import { ChevronDownIcon, CloseIcon, FlipIcon } from '../../../components/icons';
 import { PillButton } from '../../../components/PillButton';
 import { TopBar } from '../../../components/TopBar';
-import { useScreenPadding } from '../../../components/useScreenPadding';
+import { useWindowClass } from '../../../components/useWindowClass';
 import { useServices } from '../../../context';
 import { isConfigurable } from '../../../counting/session';
 import { colors, spacing } from '../../../theme';
 import type { Strictness } from '../../../types';
 import { STRICTNESS_LABELS } from '../../../utils/labels';
 import { Countdown } from '../preview/Countdown';
-import { Scrim } from '../preview/Scrim';
+import { TopScrim } from '../preview/TopScrim';
 import { useSessionController, useSessionValue } from '../state/SessionContext';
 import { FramingGuide } from './FramingGuide';
 import { StrictnessSheet } from './StrictnessSheet';
-
-const COUNTDOWN_SIZE = 224;
 
 interface SetupOverlayProps {
   isRunning: boolean;
@@ -27,7 +25,7 @@ interface SetupOverlayProps {
 /** The controls over the camera image before the set starts. */
 export function SetupOverlay({ isRunning, onClose }: SetupOverlayProps): ReactElement {
   const { poseSource } = useServices();
-  const { paddingTop, paddingLeft } = useScreenPadding();
+  const { isCompact, isLandscape } = useWindowClass();
   const { dispatch } = useSessionController();
   const strictness = useSessionValue(state => state.strictness);
   const camera = useSessionValue(state => state.camera);
@@ -63,8 +61,8 @@ export function SetupOverlay({ isRunning, onClose }: SetupOverlayProps): ReactEl
   );
 
   return (
-    <View style={[StyleSheet.absoluteFill, { paddingTop, paddingLeft }]}>
-      <Scrim edge="top" opaqueLength={paddingTop} fadeLength={spacing.xxxl} />
+    <View style={StyleSheet.absoluteFill}>
+      {!isLandscape && <TopScrim fadeHeight={spacing.xxxl} />}
       <TopBar
         leading={<IconButton icon={CloseIcon} label="Close" variant="opaque" onPress={onClose} />}
         trailing={controls}
@@ -74,7 +72,7 @@ export function SetupOverlay({ isRunning, onClose }: SetupOverlayProps): ReactEl
           <ActivityIndicator size="large" color={colors.mint} aria-label="Starting the camera" />
         )}
         {isRunning && isFrameEmpty && <FramingGuide />}
-        <Countdown size={COUNTDOWN_SIZE} />
+        <Countdown size={isCompact ? 184 : 224} />
       </View>
       {isPickerOpen && <StrictnessSheet value={strictness} onSelect={selectStrictness} />}
     </View>
@@ -82,5 +80,5 @@ export function SetupOverlay({ isRunning, onClose }: SetupOverlayProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  center: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  center: { alignItems: 'center', flex: 1, justifyContent: 'center', paddingBottom: spacing.lg },
 });

@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FittedText } from '../../../components/FittedText';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useScreenPadding } from '../../../components/useScreenPadding';
 import { useWindowClass } from '../../../components/useWindowClass';
 import { describeFraming, type FramingHint } from '../../../counting/session';
 import { colors, radii, spacing } from '../../../theme';
@@ -32,7 +31,6 @@ interface SetupPanelProps {
 /** The framing hint and the placement instructions, beside the camera image and never over it. */
 export function SetupPanel({ isRunning }: SetupPanelProps): ReactElement {
   const { isCompact, isLandscape } = useWindowClass();
-  const { paddingBottom, paddingRight } = useScreenPadding();
   const exercise = useSessionValue(state => state.exercise);
   const framing = useSessionValue(state => state.tracker.framing);
   const hasPoorVisibility = useSessionValue(state => state.tracker.hasPoorVisibility);
@@ -43,13 +41,7 @@ export function SetupPanel({ isRunning }: SetupPanelProps): ReactElement {
   useAnnouncement(`${hint.title}. ${hint.detail}`);
 
   return (
-    <View
-      style={[
-        styles.panel,
-        isLandscape ? styles.landscape : styles.portrait,
-        { marginBottom: paddingBottom, marginRight: Math.max(paddingRight, spacing.md) },
-      ]}
-    >
+    <View style={[styles.panel, isLandscape ? styles.landscape : styles.portrait]}>
       <ScrollView
         bounces={false}
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
@@ -90,11 +82,10 @@ const styles = StyleSheet.create({
     borderColor: colors.controlFill,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    marginLeft: spacing.md,
     overflow: 'hidden',
   },
-  portrait: { marginTop: spacing.sm, maxHeight: '48%' },
-  landscape: { marginTop: spacing.md, minWidth: 260, width: '40%' },
+  portrait: { marginHorizontal: spacing.md, maxHeight: '48%' },
+  landscape: { minWidth: 264, width: '42%' },
   content: { flexGrow: 1, gap: spacing.md, justifyContent: 'center', padding: spacing.gutter },
   compactContent: { gap: spacing.sm, padding: spacing.md },
   title: { justifyContent: 'center' },
