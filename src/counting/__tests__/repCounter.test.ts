@@ -1,4 +1,5 @@
 import {
+  concatenateFrames,
   createHoldFrames,
   createJackFrames,
   createPushupFrames,
@@ -31,7 +32,10 @@ describe.each([
   [JACK, createJackFrames],
 ])('%j', (config, createFrames) => {
   it.each([10, 15, 30])('counts every fast rep at %d fps', fps => {
-    const frames = createFrames({ repCount: 6, repDurationMs: 900, fps });
+    const frames = concatenateFrames(
+      createFrames({ repCount: 6, repDurationMs: 900, fps }),
+      createHoldFrames({ ...config, durationMs: 200, fps }),
+    );
 
     expect(countReps(frames, config)).toMatchObject({ reps: 6, rejected: 0 });
   });

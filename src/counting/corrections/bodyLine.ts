@@ -1,20 +1,20 @@
+import { clamp } from '../../utils/math';
+import { calculateAngle, calculateElevation, STRAIGHT_ANGLE, subtractPoints } from '../geometry';
 import {
-  calculateAngle,
-  calculateElevation,
-  calculateRamp,
-  STRAIGHT_ANGLE,
-  subtractPoints,
-  type RampRange,
-} from '../geometry';
-import { locateCenter, measureAngle, type Hinge, type Skeleton } from '../skeleton';
+  isVisibleOnMeasuredSide,
+  locateCenter,
+  measureAngle,
+  type Hinge,
+  type LandmarkName,
+  type Skeleton,
+} from '../skeleton';
 
 const BODY_LINE: Hinge = ['shoulder', 'hip', 'ankle'];
 
-const SAG_GAIN = 1.2;
-/** Degrees of pike that a straight plank reads on extended arms. */
-const PLANK_PIKE_BIAS = 8;
-/** The elbow angles over which `PLANK_PIKE_BIAS` fades in. */
-const PLANK_ELBOW_RANGE: RampRange = [130, 160];
+/** The spine bends too and has no landmark, so the hip shows only part of a sag or a pike. */
+const BEND_GAIN = 1.15;
+/** Bounds the knee's evidence of a sag, so that soft knees under level hips are no fault. */
+const MAX_SAG_GAIN = 1.6;
 
 /** Returns the fraction of the body's length that the image shows: 1 from the side. */
 function measureForeshortening({ measured }: Skeleton): number {
@@ -22,25 +22,30 @@ function measureForeshortening({ measured }: Skeleton): number {
   return Math.hypot(x, y) / Math.hypot(x, y, z);
 }
 
-/** A sag bends the lumbar spine, which has no landmark, so the hip shows only part of it. */
-function correctSag(bend: number): number {
-  return bend * SAG_GAIN;
+/**
+ * Returns the bend of the shoulder-to-ankle line at `name` in degrees, positive when it is raised.
+ * The shoulders are wider than the hips, so only the midline is straight in a diagonal view.
+ */
+function measureBend(skeleton: Skeleton, name: LandmarkName): number {
+  const shoulder = locateCenter(skeleton, 'shoulder');
+  const vertex = locateCenter(skeleton, name);
+  const ankle = locateCenter(skeleton, 'ankle');
+  const imageBend = STRAIGHT_ANGLE - calculateAngle(shoulder, vertex, ankle);
+  const sign = Math.sign(calculateElevation(ankle, vertex) - calculateElevation(ankle, shoulder));
+  return sign * imageBend * measureForeshortening(skeleton);
 }
 
-/** Extended arms push the shoulder joints toward the floor, which reads as raised hips. */
-function correctPike(bend: number, elbowAngle: number): number {
-  return Math.max(bend - PLANK_PIKE_BIAS * calculateRamp(elbowAngle, PLANK_ELBOW_RANGE), 0);
+/** In a sag the estimator places the hip too high, while the knee shows the full drop. */
+function estimateSag(skeleton: Skeleton, hipSag: number): number {
+  const kneeSag = isVisibleOnMeasuredSide(skeleton, 'knee') ? -measureBend(skeleton, 'knee') : 0;
+  return clamp(kneeSag, hipSag * BEND_GAIN, hipSag * MAX_SAG_GAIN);
 }
 
 /** Returns the shoulder-hip-ankle angle of a push-up in degrees. */
-export function estimateBodyLineAngle(skeleton: Skeleton, elbowAngle: number): number {
+export function estimateBodyLineAngle(skeleton: Skeleton): number {
   if (!skeleton.hasWorld) {
     return measureAngle(skeleton.measured, BODY_LINE, 'image');
   }
-  // The shoulders are wider than the hips, so only the midline is straight in a diagonal view.
-  const [shoulder, hip, ankle] = BODY_LINE.map(name => locateCenter(skeleton, name));
-  const imageBend = STRAIGHT_ANGLE - calculateAngle(shoulder, hip, ankle);
-  const bend = imageBend * measureForeshortening(skeleton);
-  const isSagging = calculateElevation(ankle, hip) < calculateElevation(ankle, shoulder);
-  return STRAIGHT_ANGLE - (isSagging ? correctSag(bend) : correctPike(bend, elbowAngle));
+  const hipBend = measureBend(skeleton, 'hip');
+  return STRAIGHT_ANGLE - (hipBend < 0 ? estimateSag(skeleton, -hipBend) : hipBend * BEND_GAIN);
 }

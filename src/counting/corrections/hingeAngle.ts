@@ -16,23 +16,25 @@ interface HingeCalibration {
   extensionRange: RampRange;
   /** The amount by which a locked joint reads too low. */
   lockoutBias: number;
+  /** The angles over which `lockoutBias` fades in. Every depth threshold is below them. */
+  lockoutRange: RampRange;
 }
 
 const ELBOW_CALIBRATION: HingeCalibration = {
   hinge: ELBOW,
   extensionRange: [110, 145],
-  lockoutBias: 12,
+  lockoutBias: 15,
+  lockoutRange: [125, 145],
 };
 const KNEE_CALIBRATION: HingeCalibration = {
   hinge: KNEE,
-  extensionRange: [130, 155],
+  extensionRange: [140, 152],
   lockoutBias: 4,
+  lockoutRange: [145, 160],
 };
 
-/** The angles over which the lock-out bias fades in. Every depth threshold is below them. */
-const LOCKOUT_BIAS_RANGE: RampRange = [125, 145];
 /** The weight of the world angle in a bent limb. */
-const BENT_WORLD_WEIGHT = 0.25;
+const BENT_WORLD_WEIGHT = 0.3;
 /** A limb whose world angle is at least this is straight enough to carry the body. */
 const MIN_SUPPORT_ANGLE = 150;
 
@@ -48,15 +50,15 @@ function fuseAngles(imageAngle: number, worldAngle: number, extensionRange: Ramp
 }
 
 /** The landmarks of a locked limb are not collinear, and any landmark error lowers the angle. */
-function removeLockoutBias(angle: number, lockoutBias: number): number {
-  return Math.min(angle + lockoutBias * calculateRamp(angle, LOCKOUT_BIAS_RANGE), STRAIGHT_ANGLE);
+function removeLockoutBias(angle: number, { lockoutBias, lockoutRange }: HingeCalibration): number {
+  return Math.min(angle + lockoutBias * calculateRamp(angle, lockoutRange), STRAIGHT_ANGLE);
 }
 
 function estimateSideAngle(bodySide: BodySide, calibration: HingeCalibration): number {
-  const { hinge, extensionRange, lockoutBias } = calibration;
+  const { hinge, extensionRange } = calibration;
   const imageAngle = measureAngle(bodySide, hinge, 'image');
   const worldAngle = measureAngle(bodySide, hinge, 'world');
-  return removeLockoutBias(fuseAngles(imageAngle, worldAngle, extensionRange), lockoutBias);
+  return removeLockoutBias(fuseAngles(imageAngle, worldAngle, extensionRange), calibration);
 }
 
 /** While one limb is straight the body has not descended: the other is stepping or lifted. */

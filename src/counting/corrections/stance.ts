@@ -1,10 +1,12 @@
 import { calculateLength } from '../geometry';
-import { areVisible, measureLateralVector, type Skeleton } from '../skeleton';
+import { areVisible, KNEE, measureAngle, measureLateralVector, type Skeleton } from '../skeleton';
 
 /** The factor by which the image spread may exceed the world spread before it is an artifact. */
 const MAX_SPREAD_DISAGREEMENT = 1.2;
 /** In shoulder widths. */
 const MIN_LUNGE_STRIDE = 1.5;
+/** The knee angle below which a stance is a crouch, in degrees. */
+const MAX_CROUCH_ANGLE = 110;
 
 /** Returns the world distance between the ankles in shoulder widths: sideways and front to back. */
 function measureStance(skeleton: Skeleton): { spread: number; stride: number } {
@@ -36,5 +38,16 @@ export function isLunge(skeleton: Skeleton): boolean {
     skeleton.hasWorld &&
     areVisible(skeleton.opposite, ['shoulder', 'ankle']) &&
     measureStance(skeleton).stride >= MIN_LUNGE_STRIDE
+  );
+}
+
+/** A wide squat with the arms held forward has the wrists above the nose and the feet apart. */
+export function isCrouching({ measured, opposite, hasWorld }: Skeleton): boolean {
+  return (
+    hasWorld &&
+    [measured, opposite].every(
+      bodySide =>
+        areVisible(bodySide, KNEE) && measureAngle(bodySide, KNEE, 'world') < MAX_CROUCH_ANGLE,
+    )
   );
 }

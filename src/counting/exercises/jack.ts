@@ -1,5 +1,5 @@
 import { isWristOccluded } from '../corrections/occlusion';
-import { estimateSpreadRatio } from '../corrections/stance';
+import { estimateSpreadRatio, isCrouching, isLunge } from '../corrections/stance';
 import { calculateProgress } from '../geometry';
 import { isUpright, measureWidthRatio } from '../orientation';
 import { areVisible, type BodySide, type LandmarkName, type Skeleton } from '../skeleton';
@@ -10,7 +10,7 @@ type SignalName = 'minArmProgress' | 'maxArmProgress' | 'spreadRatio';
 
 const REQUIRED_LANDMARKS: readonly LandmarkName[] = ['nose', 'shoulder', 'wrist', 'ankle'];
 /** A smaller `measureWidthRatio` means that the body is seen from the side. */
-const MIN_WIDTH_RATIO = 0.06;
+const MIN_WIDTH_RATIO = 0.05;
 /** A fast jack takes 0.55 s, of which less than the minimum rep time is outside the closed position. */
 const CLOSED_ALLOWANCE_MS = 150;
 
@@ -55,6 +55,19 @@ function isClosedWithLowConfidence(skeleton: Skeleton): boolean {
   );
 }
 
+function isSideways(skeleton: Skeleton): boolean {
+  return measureWidthRatio(skeleton) < MIN_WIDTH_RATIO;
+}
+
+function isInPosture(skeleton: Skeleton): boolean {
+  return (
+    isUpright(skeleton, 'shoulder') &&
+    !isSideways(skeleton) &&
+    !isLunge(skeleton) &&
+    !isCrouching(skeleton)
+  );
+}
+
 export const JACK_RULES: ExerciseRules<SignalName> = {
   requiredLandmarks: REQUIRED_LANDMARKS,
   // Both end positions last only a few frames, and an average would cut them off.
@@ -62,8 +75,8 @@ export const JACK_RULES: ExerciseRules<SignalName> = {
   lockoutCueDelayMs: 1000,
   isVisible,
   toleratesLowConfidence: isClosedWithLowConfidence,
-  isWrongDirection: skeleton => measureWidthRatio(skeleton) < MIN_WIDTH_RATIO,
-  isInPosture: skeleton => isUpright(skeleton, 'shoulder'),
+  isWrongDirection: isSideways,
+  isInPosture,
   getTopAllowanceMs: () => CLOSED_ALLOWANCE_MS,
   measureSignals,
 
