@@ -8,6 +8,9 @@ import {
 import type { PoseFrame } from '../../src/types';
 import { resizePixels, type RgbaImage } from './resizePixels';
 
+/** The long side of the phone's camera frames, to which callers reduce a larger image. */
+export const MAX_FRAME_SIDE = 640;
+
 export type RunModel = (input: Float32Array) => Promise<Float32Array[]>;
 export type PoseModels = Record<PoseModelName, RunModel>;
 

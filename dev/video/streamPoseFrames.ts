@@ -1,8 +1,8 @@
 import { PoseSourceError } from '../../src/services';
 import type { PoseFrame } from '../../src/types';
+import { MAX_FRAME_SIDE } from '../pose/poseEstimator';
 import type { PoseRequest, PoseResponse } from './workerMessages';
 
-const MAX_FRAME_SIDE = 640;
 const MIN_FRAME_INTERVAL_MS = 1000 / 30;
 
 function captureImage(video: HTMLVideoElement, canvas: HTMLCanvasElement): ImageData {

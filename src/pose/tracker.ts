@@ -21,6 +21,7 @@ export interface PoseTracker {
 /** A request to resize `image` by `plan.resize` and to run `model` on the result. */
 interface InferenceStep {
   isDone: false;
+  /** `track` follows the previous pose, `detect` finds a body, and `acquire` reads that body. */
   stage: 'track' | 'detect' | 'acquire';
   model: PoseModelName;
   plan: InputPlan;

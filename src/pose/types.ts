@@ -34,6 +34,6 @@ export interface Region {
 }
 
 export interface BodyRegion extends Region {
-  /** The part of the upright image that contains the body, with a margin for its movement. */
+  /** The body with a margin for its movement. A rotated input is black outside it. */
   bounds: Rectangle;
 }

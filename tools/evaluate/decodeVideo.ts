@@ -1,11 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { PassThrough } from 'node:stream';
 
+import { MAX_FRAME_SIDE } from '../../dev/pose/poseEstimator';
 import { parseFrames, type VideoFrame } from './ffmpegOutput';
-
-/** The long side of the phone's camera frames. */
-const MAX_FRAME_SIDE = 640;
 
 function createFfmpegArguments(videoPath: string, isMirrored: boolean): string[] {
   const filters = [
@@ -33,12 +32,14 @@ export async function* decodeVideo(
   });
   const closed = once(ffmpeg, 'close');
   const log = createInterface({ input: ffmpeg.stderr });
-  // The iterator buffers lines from its creation, so it must exist before the first read.
-  const logLines = log[Symbol.asyncIterator]();
+  // Written without backpressure: a corrupt video can log thousands of lines and no frame.
+  const logLines = new PassThrough({ objectMode: true });
   let firstError: string | undefined;
   log.on('line', line => {
     firstError ??= /\[(?:error|fatal)\] (.+)/.exec(line)?.[1];
+    logLines.write(line);
   });
+  log.on('close', () => logLines.end());
 
   try {
     const frameCount = yield* parseFrames(logLines, ffmpeg.stdout);
