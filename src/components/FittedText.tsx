@@ -24,7 +24,7 @@ export function FittedText({ maxFontSize, ...textProps }: FittedTextProps): Reac
   const glyphsWidth = width - (textStyles[variant].letterSpacing ?? 0) * text.length;
   const fontSize = width > 0 ? fitFontSize(text, glyphsWidth, maxFontSize) : maxFontSize;
   const lineHeight = Math.ceil(fontSize * MIN_LINE_HEIGHT_RATIO);
-  const marginVertical = variant === 'count' ? -fontSize * DIGIT_MARGIN_RATIO : 0;
+  const marginVertical = /^\d+$/.test(text) ? -fontSize * DIGIT_MARGIN_RATIO : 0;
   return (
     <View style={styles.container} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <AppText numberOfLines={1} style={{ fontSize, lineHeight, marginVertical }} {...textProps} />

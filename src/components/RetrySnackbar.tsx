@@ -28,8 +28,7 @@ const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFillObject, alignItems: 'flex-end', pointerEvents: 'box-none' },
   snackbar: {
     maxWidth: MAX_WIDTH,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
+    padding: spacing.md,
     width: '100%',
   },
 });

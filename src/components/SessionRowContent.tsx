@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { ExerciseTile } from './ExerciseTile';
 import { TrophyIcon } from './icons';
 import { SessionTags } from './SessionTags';
+import { useWindowClass } from './useWindowClass';
 
 interface SessionRowContentProps {
   session: Session;
@@ -18,10 +19,11 @@ interface SessionRowContentProps {
 
 export function SessionRowContent({ session, isBest }: SessionRowContentProps): ReactElement {
   const { durationSec, exercise, reps, startedAt } = session;
+  const { isCompact } = useWindowClass();
   const time = formatDate(new Date(startedAt), 'time');
   return (
-    <View style={styles.row}>
-      <ExerciseTile exercise={exercise} size={46} />
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <ExerciseTile exercise={exercise} size={isCompact ? 40 : 46} />
       <View style={styles.description}>
         <View style={styles.line}>
           <AppText variant="bodyStrong">{EXERCISE_LABELS[exercise]}</AppText>
@@ -46,6 +48,7 @@ export function SessionRowContent({ session, isBest }: SessionRowContentProps): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  compactRow: { gap: spacing.sm, paddingHorizontal: 10 },
   description: { flex: 1, gap: spacing.xs },
   line: {
     alignItems: 'center',

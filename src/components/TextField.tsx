@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   field: {
     alignItems: 'center',
     backgroundColor: colors.surface,
-    borderColor: colors.controlFill,
+    borderColor: colors.strongBorder,
     borderRadius: radii.control,
     borderWidth: 1,
     flexDirection: 'row',

@@ -24,7 +24,7 @@ export const sessionSchema: z.ZodType<Session, Session> = z.compile(
     durationSec: z.int().min(0).nullable(),
     strictness: z.enum(STRICTNESS_LEVELS).nullable(),
     camera: z.enum(CAMERA_POSITIONS).nullable(),
-    // `max` counts code points, whereas the `maxLength` of a TextInput counts UTF-16 units.
+    // `max` counts code points, whereas the form and the page size bound count UTF-16 units.
     note: z
       .string()
       .refine(note => note.length <= MAX_NOTE_LENGTH, `Exceeds ${MAX_NOTE_LENGTH} UTF-16 units`),

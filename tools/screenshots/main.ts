@@ -51,7 +51,7 @@ async function captureState(
   if (device.hasLargeText) {
     await simulateLargeText(app);
   }
-  await page.screenshot({ path: outputPath });
+  await page.screenshot({ path: outputPath, style: ':focus { outline: none }' });
   await page.close();
   if (app.problems.length > 0) {
     throw new Error(`State ${state.name} logged errors:\n${app.problems.join('\n')}`);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ExerciseTile } from '../../components/ExerciseTile';
 import { IconButton } from '../../components/IconButton';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
 import { useWindowClass } from '../../components/useWindowClass';
@@ -58,11 +59,6 @@ export function WeekCard({ filter }: WeekCardProps): ReactElement {
               {pluralizeNoun(totalReps, 'rep')}
             </AppText>
           </View>
-          <AppText variant="captionStrong" color={colors.dataText} style={styles.comparison}>
-            {selectedDay
-              ? `of ${formatInteger(series.totalReps)} in these 7 days`
-              : describeComparison(series, pageOffset)}
-          </AppText>
         </View>
         <IconButton
           icon={ChevronLeftIcon}
@@ -77,6 +73,11 @@ export function WeekCard({ filter }: WeekCardProps): ReactElement {
           onPress={() => showPage(pageOffset - 1)}
         />
       </View>
+      <AppText variant="captionStrong" color={colors.dataText} style={styles.comparison}>
+        {selectedDay
+          ? `of ${formatInteger(series.totalReps)} in these 7 days`
+          : describeComparison(series, pageOffset)}
+      </AppText>
       <View>
         <WeeklyChart
           key={`${pageOffset}/${filter}`}
@@ -86,6 +87,7 @@ export function WeekCard({ filter }: WeekCardProps): ReactElement {
         />
         {series.totalReps === 0 && (
           <View style={styles.emptyMessage}>
+            <ExerciseTile exercise={filter === 'all' ? 'squat' : filter} size={64} />
             <AppText variant="bodyStrong" align="center">
               {describeEmptyWeek(hasHistory, filter, pageOffset)}
             </AppText>
@@ -104,9 +106,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
   summary: { flex: 1, paddingTop: spacing.xs },
   total: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.xs },
-  comparison: { minHeight: 18 },
+  comparison: { marginTop: -6, minHeight: 18, paddingHorizontal: spacing.md },
   emptyMessage: {
     ...StyleSheet.absoluteFillObject,
+    alignItems: 'center',
+    gap: spacing.md,
     justifyContent: 'center',
     paddingBottom: spacing.xxxl,
     paddingHorizontal: spacing.gutter,

@@ -10,20 +10,18 @@ import { DepthBar } from './DepthBar';
 import { LiveHeader } from './LiveHeader';
 import { LivePrompt } from './LivePrompt';
 
-const SCRIM_FADE_HEIGHT = 120;
-
 interface LiveOverlayProps {
   onClose: () => void;
 }
 
 /** The content over the camera image after the set has started. */
 export function LiveOverlay({ onClose }: LiveOverlayProps): ReactElement {
-  const { isLandscape } = useWindowClass();
+  const { isCompact, isLandscape } = useWindowClass();
   const isActive = useSessionValue(isCounting);
   return (
     <View style={StyleSheet.absoluteFill}>
       {!isLandscape && (
-        <TopScrim fadeHeight={SCRIM_FADE_HEIGHT}>
+        <TopScrim fadeHeight={isCompact ? 48 : 96}>
           <LiveHeader onClose={onClose} />
         </TopScrim>
       )}

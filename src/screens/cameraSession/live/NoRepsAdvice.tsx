@@ -37,19 +37,23 @@ export function NoRepsAdvice({ reason }: NoRepsAdviceProps): ReactElement {
       tint={{ color: colors.amber, opacity: 0.14 }}
       style={[styles.card, isCompact && styles.compactCard]}
     >
-      <View style={styles.heading}>
-        <LightbulbIcon color={colors.amber} size={16} strokeWidth={2.4} />
-        <AppText variant="sectionLabel" color={colors.amber}>
-          No reps yet
-        </AppText>
-      </View>
+      {!isCompact && (
+        <View style={styles.heading}>
+          <LightbulbIcon color={colors.amber} size={16} strokeWidth={2.4} />
+          <AppText variant="sectionLabel" color={colors.amber}>
+            No reps yet
+          </AppText>
+        </View>
+      )}
       <AppText variant={isCompact || isLandscape ? 'sheetTitle' : 'screenTitle'}>
         {ADVICE[reason]}
       </AppText>
       <View style={styles.offer}>
-        <AppText variant="caption" color={colors.dataText} style={styles.offerText}>
-          {canLowerStrictness ? 'Or lower the strictness.' : 'Or move the phone.'}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="caption" color={colors.dataText} style={styles.offerText}>
+            {canLowerStrictness ? 'Or lower the strictness.' : 'Or move the phone.'}
+          </AppText>
+        )}
         <PillButton
           label="Start over"
           leadingIcon={RestartIcon}

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { FittedText } from '../../../components/FittedText';
 import { TrophyIcon } from '../../../components/icons';
 import { ScaleIn } from '../../../components/ScaleIn';
-import { colors, spacing } from '../../../theme';
+import { applyOpacity, colors, radii, spacing } from '../../../theme';
 import { formatCount, formatInteger } from '../../../utils/formatNumber';
 import { EXERCISE_LABELS } from '../../../utils/labels';
 import { useSessionValue } from '../state/SessionContext';
@@ -19,6 +19,9 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
   const reps = useSessionValue(state => state.reps);
   const exerciseLabel = EXERCISE_LABELS[useSessionValue(state => state.exercise)];
   const best = usePersonalBest();
+  const bestReps = best && formatInteger(best.reps);
+  const bestSuffix = best ? ` · best\u00A0${bestReps}` : '';
+  const hasPassedBest = best !== null && reps > best.reps;
 
   return (
     <View style={styles.container}>
@@ -27,29 +30,33 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
           {formatInteger(reps)}
         </FittedText>
       </ScaleIn>
-      {best && reps > best.reps ? (
-        <View style={styles.newBest}>
-          <TrophyIcon color={colors.gold} size={22} strokeWidth={2.4} />
-          <AppText variant="sheetTitle" color={colors.gold} style={styles.newBestText}>
-            New best · was {formatInteger(best.reps)}
-          </AppText>
-        </View>
-      ) : (
-        <AppText variant="sheetTitle" align="center">
-          {best ? `${exerciseLabel} · best\u00A0${formatInteger(best.reps)}` : exerciseLabel}
+      <View style={styles.caption}>
+        {hasPassedBest && <TrophyIcon color={colors.gold} size={22} strokeWidth={2.4} />}
+        <AppText
+          variant="sheetTitle"
+          align="center"
+          color={hasPassedBest ? colors.gold : colors.text}
+          style={styles.captionText}
+        >
+          {hasPassedBest ? `New best · was\u00A0${bestReps}` : exerciseLabel + bestSuffix}
         </AppText>
-      )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center' },
-  newBest: {
+  caption: {
     alignItems: 'center',
+    alignSelf: 'center',
+    backgroundColor: applyOpacity(colors.page, 0.8),
+    borderRadius: radii.card,
     flexDirection: 'row',
     gap: spacing.sm,
-    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 2,
   },
-  newBestText: { flexShrink: 1 },
+  captionText: { flexShrink: 1 },
 });

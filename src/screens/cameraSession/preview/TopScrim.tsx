@@ -29,6 +29,7 @@ export function TopScrim({ fadeHeight, children }: TopScrimProps): ReactElement 
           <Defs>
             <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
               <Stop offset={contentEnd / 2} stopColor={colors.page} stopOpacity={1} />
+              <Stop offset={contentEnd * 0.72} stopColor={colors.page} stopOpacity={0.74} />
               <Stop offset={contentEnd} stopColor={colors.page} stopOpacity={MIN_CONTENT_OPACITY} />
               <Stop offset={(contentEnd + 1) / 2} stopColor={colors.page} stopOpacity={0.2} />
               <Stop offset={1} stopColor={colors.page} stopOpacity={0} />

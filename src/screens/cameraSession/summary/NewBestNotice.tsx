@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 
 import { TrophyIcon } from '../../../components/icons';
@@ -13,14 +14,18 @@ interface NewBestNoticeProps {
   previousBest: Session | null;
 }
 
+function describeImprovement(reps: number, previousBest: Session, today: Date): string {
+  const date = new Date(previousBest.startedAt);
+  const occasion = isSameDay(date, today)
+    ? 'earlier today'
+    : `on ${formatDate(date, 'longDate', today)}`;
+  return `${formatInteger(reps - previousBest.reps)} more than ${occasion}`;
+}
+
 export function NewBestNotice({ reps, previousBest }: NewBestNoticeProps): ReactElement {
   const today = useToday();
   const message = previousBest
-    ? `${formatInteger(reps - previousBest.reps)} more than on ${formatDate(
-        new Date(previousBest.startedAt),
-        'longDate',
-        today,
-      )}`
+    ? describeImprovement(reps, previousBest, today)
     : 'Your first set is the one to beat';
   return (
     <ScaleIn initialScale={0.85}>
