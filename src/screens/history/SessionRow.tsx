@@ -35,12 +35,7 @@ function describeSession(session: Session, isBest: boolean): string {
     .join(', ');
 }
 
-export const SessionRow = memo(function SessionRow({
-  session,
-  isBest,
-  onOpen,
-  onDelete,
-}: SessionRowProps): ReactElement {
+function SwipeableSessionRow({ session, isBest, onOpen, onDelete }: SessionRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipedRef = useRef(false);
 
@@ -90,7 +85,9 @@ export const SessionRow = memo(function SessionRow({
       </View>
     </Swipeable>
   );
-});
+}
+
+export const SessionRow = memo(SwipeableSessionRow);
 
 const styles = StyleSheet.create({
   container: { borderRadius: radii.control, marginBottom: spacing.sm },

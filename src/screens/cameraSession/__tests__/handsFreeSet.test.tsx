@@ -6,7 +6,6 @@ import { addJitter } from '../../../../dev/frameEffects';
 import {
   advanceTime,
   createSession,
-  holdStartPosture,
   openCamera,
   playFrames,
   pressControl,
