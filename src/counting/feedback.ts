@@ -8,7 +8,9 @@ const MIN_CUE_DISPLAY_MS = 500;
 
 /** Smaller excursions get no feedback, so that noise at the extension threshold cannot flicker. */
 const MIN_FEEDBACK_EXCURSION = 0.2;
+/** The time without progress after which the depth cue appears, without and with a reversal. */
 const STALL_DURATION_MS = 700;
+const REVERSAL_DURATION_MS = 150;
 /** The loss of excursion that marks a reversal. */
 const MIN_REVERSAL = 0.2;
 
@@ -30,9 +32,9 @@ export function getFormStatus({ movement }: RepMachineState): FormStatus {
 }
 
 function hasStoppedDescending(movement: Movement, reading: Reading, timeMs: number): boolean {
-  const hasStalled = timeMs - movement.lastProgress.timeMs >= STALL_DURATION_MS;
   const hasReversed = movement.peakExcursion - reading.excursion >= MIN_REVERSAL;
-  return hasStalled || hasReversed;
+  const timeoutMs = hasReversed ? REVERSAL_DURATION_MS : STALL_DURATION_MS;
+  return timeMs - movement.lastProgress.timeMs >= timeoutMs;
 }
 
 /** Returns the cue that fits the current `reading`, or an empty string. */

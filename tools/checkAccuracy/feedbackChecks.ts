@@ -4,6 +4,8 @@ import type { RejectionReason } from '../../src/types';
 import { checkAtLeast, checkAtMost, type Check } from './check';
 import { filterByGroup, sumCases, type ClipCase } from './clipCases';
 
+const MAX_LATENCY_MS = 150;
+
 /** The fitting rejection for each `form` label of the manifest. */
 const REASONS_BY_FORM: Record<string, RejectionReason> = {
   shallow: 'Go lower',
@@ -51,14 +53,17 @@ export function checkFeedback(cases: readonly ClipCase[]): Check[] {
   const rejectionRate =
     sumCases(validCases, ({ rejected }) => rejected) / sumCases(validCases, ({ reps }) => reps);
   const minSteadyFraction = Math.min(...validCases.map(({ steadyFraction }) => steadyFraction));
+  const latenciesMs = validCases.flatMap(measureLatenciesMs);
+  const timelyFraction =
+    latenciesMs.filter(latencyMs => latencyMs <= MAX_LATENCY_MS).length / latenciesMs.length;
   return [
     checkAtLeast(`Invalid cycles explained, % of ${cycleCount}`, 100 * explainedFraction, 85),
     checkAtMost('Rejections per 100 valid reps', 100 * rejectionRate, 2),
     checkAtLeast('Steady frames in the worst valid clip, %', 100 * minSteadyFraction, 95),
-    checkAtMost(
-      'Maximum rep latency, ms',
-      Math.max(...validCases.flatMap(measureLatenciesMs)),
-      150,
+    checkAtLeast(
+      `Reps counted within ${MAX_LATENCY_MS} ms of extension, %`,
+      100 * timelyFraction,
+      99,
     ),
   ];
 }

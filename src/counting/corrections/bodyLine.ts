@@ -12,7 +12,7 @@ import {
 const BODY_LINE: Hinge = ['shoulder', 'hip', 'ankle'];
 
 /** The spine bends too and has no landmark, so the hip shows only part of a sag or a pike. */
-const BEND_GAIN = 1.15;
+const BEND_GAIN = { sag: 1.15, pike: 1.1 };
 /** Bounds the knee's evidence of a sag, so that soft knees under level hips are no fault. */
 const MAX_SAG_GAIN = 1.6;
 
@@ -38,7 +38,7 @@ function measureBend(skeleton: Skeleton, name: LandmarkName): number {
 /** In a sag the estimator places the hip too high, while the knee shows the full drop. */
 function estimateSag(skeleton: Skeleton, hipSag: number): number {
   const kneeSag = isVisibleOnMeasuredSide(skeleton, 'knee') ? -measureBend(skeleton, 'knee') : 0;
-  return clamp(kneeSag, hipSag * BEND_GAIN, hipSag * MAX_SAG_GAIN);
+  return clamp(kneeSag, hipSag * BEND_GAIN.sag, hipSag * MAX_SAG_GAIN);
 }
 
 /** Returns the shoulder-hip-ankle angle of a push-up in degrees. */
@@ -47,5 +47,7 @@ export function estimateBodyLineAngle(skeleton: Skeleton): number {
     return measureAngle(skeleton.measured, BODY_LINE, 'image');
   }
   const hipBend = measureBend(skeleton, 'hip');
-  return STRAIGHT_ANGLE - (hipBend < 0 ? estimateSag(skeleton, -hipBend) : hipBend * BEND_GAIN);
+  return (
+    STRAIGHT_ANGLE - (hipBend < 0 ? estimateSag(skeleton, -hipBend) : hipBend * BEND_GAIN.pike)
+  );
 }

@@ -1,16 +1,8 @@
 import { calculateRamp, interpolate, STRAIGHT_ANGLE, type RampRange } from '../geometry';
-import {
-  areVisible,
-  ELBOW,
-  KNEE,
-  measureAngle,
-  type BodySide,
-  type Hinge,
-  type Skeleton,
-} from '../skeleton';
+import { areVisible, measureAngle, type BodySide, type Hinge, type Skeleton } from '../skeleton';
 
 /** The estimator's systematic errors at one joint. All values are in degrees. */
-interface HingeCalibration {
+export interface HingeCalibration {
   hinge: Hinge;
   /** The world angles over which the limb changes from bent to extended. */
   extensionRange: RampRange;
@@ -20,33 +12,32 @@ interface HingeCalibration {
   lockoutRange: RampRange;
 }
 
-const ELBOW_CALIBRATION: HingeCalibration = {
-  hinge: ELBOW,
-  extensionRange: [110, 145],
-  lockoutBias: 15,
-  lockoutRange: [125, 145],
-};
-const KNEE_CALIBRATION: HingeCalibration = {
-  hinge: KNEE,
-  extensionRange: [140, 152],
-  lockoutBias: 4,
-  lockoutRange: [145, 160],
-};
+/** The two measurements of one joint angle, in degrees. */
+export interface AnglePair {
+  image: number;
+  world: number;
+}
 
-/** The weight of the world angle in a bent limb. */
+/** The weight of the world angle in a bent limb, whose image angle exaggerates the bend. */
 const BENT_WORLD_WEIGHT = 0.3;
 /** A limb whose world angle is at least this is straight enough to carry the body. */
 const MIN_SUPPORT_ANGLE = 150;
 
+export function measureAnglePair(bodySide: BodySide, hinge: Hinge): AnglePair {
+  return {
+    image: measureAngle(bodySide, hinge, 'image'),
+    world: measureAngle(bodySide, hinge, 'world'),
+  };
+}
+
 /**
- * Combines the two estimates of an angle. The image angle is precise, but a limb that bends toward
- * the camera projects as straight. The world angle detects that bend, but its depth error makes a
- * straight limb read bent. So a bent limb takes the lower estimate and an extended one the higher.
+ * The image angle is precise, but a limb that bends toward the camera projects as straight. The
+ * world angle detects that bend, but its depth error makes a straight limb read bent. So a bent
+ * limb is never above its world angle, and an extended one takes the higher of the two.
  */
-function fuseAngles(imageAngle: number, worldAngle: number, extensionRange: RampRange): number {
-  const bentAngle = Math.min(interpolate(imageAngle, worldAngle, BENT_WORLD_WEIGHT), worldAngle);
-  const extendedAngle = Math.max(imageAngle, worldAngle);
-  return interpolate(bentAngle, extendedAngle, calculateRamp(worldAngle, extensionRange));
+function fuseAngles({ image, world }: AnglePair, { extensionRange }: HingeCalibration): number {
+  const bentAngle = Math.min(interpolate(image, world, BENT_WORLD_WEIGHT), world);
+  return interpolate(bentAngle, Math.max(image, world), calculateRamp(world, extensionRange));
 }
 
 /** The landmarks of a locked limb are not collinear, and any landmark error lowers the angle. */
@@ -54,11 +45,8 @@ function removeLockoutBias(angle: number, { lockoutBias, lockoutRange }: HingeCa
   return Math.min(angle + lockoutBias * calculateRamp(angle, lockoutRange), STRAIGHT_ANGLE);
 }
 
-function estimateSideAngle(bodySide: BodySide, calibration: HingeCalibration): number {
-  const { hinge, extensionRange } = calibration;
-  const imageAngle = measureAngle(bodySide, hinge, 'image');
-  const worldAngle = measureAngle(bodySide, hinge, 'world');
-  return removeLockoutBias(fuseAngles(imageAngle, worldAngle, extensionRange), calibration);
+export function correctAngle(angles: AnglePair, calibration: HingeCalibration): number {
+  return removeLockoutBias(fuseAngles(angles, calibration), calibration);
 }
 
 /** While one limb is straight the body has not descended: the other is stepping or lifted. */
@@ -66,21 +54,13 @@ function isSupporting(bodySide: BodySide, hinge: Hinge): boolean {
   return areVisible(bodySide, hinge) && measureAngle(bodySide, hinge, 'world') >= MIN_SUPPORT_ANGLE;
 }
 
-function estimateHingeAngle(skeleton: Skeleton, calibration: HingeCalibration): number {
+/** Returns the angle of `calibration.hinge` in degrees; uncorrected without world coordinates. */
+export function estimateHingeAngle(skeleton: Skeleton, calibration: HingeCalibration): number {
   const { measured, opposite, hasWorld } = skeleton;
+  const { hinge } = calibration;
   if (!hasWorld) {
-    return measureAngle(measured, calibration.hinge, 'image');
+    return measureAngle(measured, hinge, 'image');
   }
-  const angle = estimateSideAngle(measured, calibration);
-  return isSupporting(opposite, calibration.hinge)
-    ? Math.max(angle, estimateSideAngle(opposite, calibration))
-    : angle;
-}
-
-export function estimateElbowAngle(skeleton: Skeleton): number {
-  return estimateHingeAngle(skeleton, ELBOW_CALIBRATION);
-}
-
-export function estimateKneeAngle(skeleton: Skeleton): number {
-  return estimateHingeAngle(skeleton, KNEE_CALIBRATION);
+  const limbs = isSupporting(opposite, hinge) ? [measured, opposite] : [measured];
+  return Math.max(...limbs.map(limb => correctAngle(measureAnglePair(limb, hinge), calibration)));
 }

@@ -1,5 +1,5 @@
 import { estimateBodyLineAngle } from '../corrections/bodyLine';
-import { estimateElbowAngle } from '../corrections/hingeAngle';
+import { estimateElbowAngle } from '../corrections/elbowAngle';
 import { STRAIGHT_ANGLE } from '../geometry';
 import { isUpright, measureWidthRatio } from '../orientation';
 import {

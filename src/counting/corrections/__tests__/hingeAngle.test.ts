@@ -1,7 +1,8 @@
 import { createPushupFrames, createSquatFrames } from '../../../../dev/figure';
 import { setConfidence } from '../../__tests__/frameFactories';
 import { createSkeleton, ELBOW, KNEE } from '../../skeleton';
-import { estimateElbowAngle, estimateKneeAngle } from '../hingeAngle';
+import { estimateElbowAngle } from '../elbowAngle';
+import { estimateKneeAngle } from '../kneeAngle';
 
 function createSquatFrame(kneeAngle, options = {}) {
   return createSquatFrames({ repCount: 1, maxKneeAngle: kneeAngle, ...options })[0];
@@ -40,6 +41,22 @@ describe('lock-out bias', () => {
 });
 
 describe('a knee that faces the camera', () => {
+  it('reads the mean of both legs', () => {
+    const frame = createSquatFrame(80, { yawDegrees: 0 });
+    const { leftHip, leftKnee, leftAnkle } = createSquatFrame(100, { yawDegrees: 0 }).joints;
+    Object.assign(frame.joints, { leftHip, leftKnee, leftAnkle });
+
+    expect(estimateLeftKnee(frame)).toBeCloseTo(90);
+  });
+
+  it('reads shallow while the hips stay high in the image', () => {
+    const frame = createSquatFrame(90, { yawDegrees: 0 });
+    frame.joints.leftHip.y -= 0.1;
+    frame.joints.rightHip.y -= 0.1;
+
+    expect(estimateLeftKnee(frame)).toBe(110);
+  });
+
   it('reads bent although its projection is straight', () => {
     expect(estimateLeftKnee(createSquatFrame(95, { yawDegrees: 0 }))).toBeCloseTo(95);
   });
