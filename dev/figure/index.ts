@@ -1,3 +1,4 @@
+import { interpolate } from '../../src/counting/geometry';
 import type { Exercise, PoseFrame } from '../../src/types';
 import { clamp } from '../../src/utils/math';
 import type { Posture } from './body';
@@ -74,10 +75,6 @@ interface JackOptions extends RepOptions {
   /** 0 with the arms hanging, 180 overhead. */
   minArmAngle?: number;
   maxArmAngle?: number;
-}
-
-function interpolate(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
 }
 
 /** Returns the depth, 0 at the top and 1 at the bottom, at `fraction` of a rep's duration. */

@@ -1,3 +1,4 @@
+import { toDegrees } from '../../src/counting/geometry';
 import type { Point } from '../../src/types';
 import { BODY, type BodyPoint, extendSegment, locateNose, type Posture, toRadians } from './body';
 
@@ -10,7 +11,7 @@ function toBodyPoint({ x, y }: Point): BodyPoint {
 export function createJackPosture(armAngle: number, spreadRatio: number): Posture {
   const ankle = { x: spreadRatio * BODY.shoulderHalfWidth, y: BODY.ankleHeight };
   const legLength = BODY.thigh + BODY.shank;
-  const legLean = Math.asin((BODY.hipHalfWidth - ankle.x) / legLength) / toRadians(1);
+  const legLean = toDegrees(Math.asin((BODY.hipHalfWidth - ankle.x) / legLength));
   const hip = extendSegment(ankle, legLength, legLean);
   const shoulder = { x: BODY.shoulderHalfWidth, y: hip.y + BODY.torso };
   const elbow = extendSegment(shoulder, BODY.upperArm, 180 - armAngle);

@@ -1,3 +1,4 @@
+import { toDegrees } from '../../src/counting/geometry';
 import type { Point } from '../../src/types';
 import { BODY, extendSegment, locateNose, type Posture, toRadians } from './body';
 
@@ -20,14 +21,14 @@ function calculateSpan(first: number, second: number, angle: number): number {
 }
 
 function calculateLean(from: Point, to: Point): number {
-  return Math.atan2(to.x - from.x, to.y - from.y) / toRadians(1);
+  return toDegrees(Math.atan2(to.x - from.x, to.y - from.y));
 }
 
 /** Returns the point at the given distances from `start` and `end`, left of that direction. */
 function locateApex(start: Point, startDistance: number, end: Point, endDistance: number): Point {
   const base = Math.hypot(end.x - start.x, end.y - start.y);
   const cosine = (startDistance ** 2 + base ** 2 - endDistance ** 2) / (2 * startDistance * base);
-  const deflection = Math.acos(Math.min(cosine, 1)) / toRadians(1);
+  const deflection = toDegrees(Math.acos(Math.min(cosine, 1)));
   return extendSegment(start, startDistance, calculateLean(start, end) - deflection);
 }
 

@@ -6,7 +6,7 @@ export const STRAIGHT_ANGLE = 180;
 /** The input values at which a linear ramp is 0 and 1. */
 export type RampRange = readonly [start: number, end: number];
 
-function toDegrees(radians: number): number {
+export function toDegrees(radians: number): number {
   return (radians * STRAIGHT_ANGLE) / Math.PI;
 }
 

@@ -4,6 +4,7 @@ import { STRAIGHT_ANGLE } from './geometry';
 
 /** A body-line fault must last this long, so that one noisy frame rejects nothing. */
 const BODY_LINE_FAULT_MS = 200;
+const MAX_FAULT_GAP_MS = 300;
 /** The smallest gain in excursion that is progress rather than noise. */
 const MIN_PROGRESS_STEP = 0.05;
 
@@ -28,12 +29,19 @@ export interface Movement {
   /** The `depthCue` of the deepest reading. */
   depthCue: RejectionReason;
   lastProgress: { timeMs: number; excursion: number };
-  faultStartedAtMs: number | null;
+  /** The current uninterrupted body-line fault. */
+  fault: Interval | null;
   hasFailedBodyLine: boolean;
 }
 
 export function extendInterval(interval: Interval | null, timeMs: number): Interval {
   return { enteredAtMs: interval?.enteredAtMs ?? timeMs, lastSeenAtMs: timeMs };
+}
+
+/** Restarts `fault` after a gap, since the body line was not observed in it. */
+function extendFault(fault: Interval | null, timeMs: number): Interval {
+  const isContinuous = fault && timeMs - fault.lastSeenAtMs <= MAX_FAULT_GAP_MS;
+  return extendInterval(isContinuous ? fault : null, timeMs);
 }
 
 export function createMovement(startedAtMs: number, reading: Reading): Movement {
@@ -47,7 +55,7 @@ export function createMovement(startedAtMs: number, reading: Reading): Movement 
     returnDepth: reading.depth,
     depthCue: reading.depthCue,
     lastProgress: { timeMs: startedAtMs, excursion: 0 },
-    faultStartedAtMs: null,
+    fault: null,
     hasFailedBodyLine: false,
   };
 }
@@ -57,8 +65,8 @@ export function extendMovement(movement: Movement, reading: Reading, timeMs: num
   const { depth, excursion, angle = STRAIGHT_ANGLE } = reading;
   const isAtDepth = depth >= 1;
   const hasProgressed = excursion >= movement.lastProgress.excursion + MIN_PROGRESS_STEP;
-  const faultStartedAtMs = reading.hasBodyLineFault ? movement.faultStartedAtMs ?? timeMs : null;
-  const faultDurationMs = timeMs - (faultStartedAtMs ?? timeMs);
+  const fault = reading.hasBodyLineFault ? extendFault(movement.fault, timeMs) : null;
+  const faultDurationMs = fault ? Math.round(timeMs - fault.enteredAtMs) : 0;
   return {
     ...movement,
     bottom: isAtDepth ? extendInterval(movement.bottom, timeMs) : movement.bottom,
@@ -68,8 +76,7 @@ export function extendMovement(movement: Movement, reading: Reading, timeMs: num
     returnDepth: isAtDepth ? depth : Math.min(movement.returnDepth, depth),
     depthCue: depth > movement.peakDepth ? reading.depthCue : movement.depthCue,
     lastProgress: hasProgressed ? { timeMs, excursion } : movement.lastProgress,
-    faultStartedAtMs,
-    hasFailedBodyLine:
-      movement.hasFailedBodyLine || Math.round(faultDurationMs) >= BODY_LINE_FAULT_MS,
+    fault,
+    hasFailedBodyLine: movement.hasFailedBodyLine || faultDurationMs >= BODY_LINE_FAULT_MS,
   };
 }

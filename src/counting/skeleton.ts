@@ -118,10 +118,14 @@ export function measureLateralVector(
   return subtractPoints(measured[name][space], opposite[name][space]);
 }
 
-/** Returns the image midpoint of the left and the right `name`, or the only one that is present. */
-export function locateCenter({ measured, opposite }: Skeleton, name: LandmarkName): Point3D {
-  const [first = ORIGIN, second = first] = [measured[name], opposite[name]]
-    .filter(landmark => landmark.confidence > 0)
-    .map(landmark => landmark.image);
-  return interpolatePoint(first, second, 0.5);
+/**
+ * Returns the image midpoint of the left and the right `name`, or the measured one if the other has
+ * no position. The estimator, unlike a plain 2D source, also locates the joints that are hidden.
+ */
+export function locateCenter(
+  { measured, opposite, hasWorld }: Skeleton,
+  name: LandmarkName,
+): Point3D {
+  const hasOpposite = hasWorld ? opposite[name].confidence > 0 : areVisible(opposite, [name]);
+  return interpolatePoint(measured[name].image, opposite[name].image, hasOpposite ? 0.5 : 0);
 }

@@ -24,11 +24,9 @@ function holdFrame(frame: PoseFrame): PoseFrame[] {
   return createEmptyFrames({ durationMs: HOLD_DURATION_MS }).map(({ t }) => ({ ...frame, t }));
 }
 
-/** True if holding one of the frames up to the first rep starts the countdown. */
-function canStartSession({ frames, config, repTimesSec }: ClipCase): boolean {
-  return frames
-    .filter(frame => frame.t / 1000 <= repTimesSec[0])
-    .some(frame => reachesCountdown(holdFrame(frame), config));
+/** True if holding one of the clip's frames starts the countdown. */
+function canStartSession({ frames, config }: ClipCase): boolean {
+  return frames.some(frame => reachesCountdown(holdFrame(frame), config));
 }
 
 function asksToTurnSideways({ hints }: ClipCase): boolean {

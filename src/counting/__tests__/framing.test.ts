@@ -62,6 +62,12 @@ it.each([PUSHUP, SQUAT])('needs only one side for a $exercise', config => {
   expect(assessFraming(frame, config).status).toBe('ready');
 });
 
+it('ignores the position of a hidden joint without world coordinates', () => {
+  const joints = { ...createPushupJoints(175), rightShoulder: { x: 0, y: 0, c: 0.1 } };
+
+  expect(assessFraming({ t: 0, joints }, PUSHUP).status).toBe('ready');
+});
+
 it('needs both wrists for a jack that faces the camera', () => {
   const [frame] = setConfidence(createStartFrames(JACK), /leftWrist/, 0.1);
 

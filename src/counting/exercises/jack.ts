@@ -11,7 +11,7 @@ type SignalName = 'minArmProgress' | 'maxArmProgress' | 'spreadRatio';
 const REQUIRED_LANDMARKS: readonly LandmarkName[] = ['nose', 'shoulder', 'wrist', 'ankle'];
 /** A smaller `measureWidthRatio` means that the body is seen from the side. */
 const MIN_WIDTH_RATIO = 0.05;
-/** A fast jack takes 0.55 s, of which less than the minimum rep time is outside the closed position. */
+/** A fast jack of 0.55 s leaves the closed position for less than the minimum rep time. */
 const CLOSED_ALLOWANCE_MS = 150;
 
 /** Returns the height of the wrist: 0 at the shoulder and 1 at the nose. */
