@@ -1,4 +1,5 @@
 import { MAX_REPS, type Attempt, type PoseFrame } from '../../types';
+import { REJECTION_DISPLAY_MS } from '../feedback';
 import { assessFraming } from '../framing';
 import { advanceRepCounter, createRepCounter } from '../repCounter';
 import { COUNTDOWN_SEC } from './applyClock';
@@ -6,7 +7,6 @@ import { createFramingTracker, trackFraming } from './framingTracker';
 import { enterPhase, isCounting, type SessionState } from './sessionState';
 
 const READY_HOLD_MS = 1000;
-const REJECTION_DISPLAY_MS = 1500;
 
 function recordAttempt(state: SessionState, attempt: Attempt, monotonicMs: number): SessionState {
   const next = {
