@@ -1,6 +1,6 @@
 import { toDegrees } from '../../src/counting/geometry';
 import type { Point } from '../../src/types';
-import { BODY, type BodyPoint, extendSegment, locateNose, type Posture, toRadians } from './body';
+import { BODY, type BodyPoint, extendSegment, locateNose, type Posture } from './body';
 
 /** Converts a point of the frontal plane, whose `x` is the lateral offset. */
 function toBodyPoint({ x, y }: Point): BodyPoint {

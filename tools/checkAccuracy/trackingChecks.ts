@@ -102,7 +102,9 @@ export async function checkRecovery(clipsDirectory: string): Promise<Check> {
 }
 
 export async function checkEmptyRooms(clipsDirectory: string): Promise<Check> {
-  const frames = await estimateStillPoses(EMPTY_ROOM_STILLS, clipsDirectory);
+  // A person comes first, so that the tracker has a pose that it could wrongly keep.
+  const allFrames = await estimateStillPoses([STANDING, ...EMPTY_ROOM_STILLS], clipsDirectory);
+  const frames = allFrames.filter(frame => frame.t >= STILL_DURATION_MS);
   const startedExercises = EXERCISES.filter(exercise =>
     reachesCountdown(frames, { exercise, strictness: 'forgiving' }),
   );

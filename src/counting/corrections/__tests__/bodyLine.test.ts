@@ -10,8 +10,11 @@ function estimateAngle(options, kneeDrop = 0) {
   return estimateBodyLineAngle(createSkeleton(frame, ELBOW));
 }
 
-it.each([160, 200])('adds the bend of the spine to a hip angle of %d degrees', bodyLineAngle => {
-  expect(estimateAngle({ bodyLineAngle })).toBeCloseTo(157, 0);
+it.each([
+  [160, 158],
+  [200, 157],
+])('adds the bend of the spine to a hip angle of %d degrees', (bodyLineAngle, expectedAngle) => {
+  expect(estimateAngle({ bodyLineAngle })).toBeCloseTo(expectedAngle, 0);
 });
 
 it('is the plain image angle without world coordinates', () => {

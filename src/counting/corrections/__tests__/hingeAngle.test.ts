@@ -1,5 +1,6 @@
 import { createPushupFrames, createSquatFrames } from '../../../../dev/figure';
 import { setConfidence } from '../../__tests__/frameFactories';
+import { interpolatePoint } from '../../geometry';
 import { createSkeleton, ELBOW, KNEE } from '../../skeleton';
 import { estimateElbowAngle } from '../elbowAngle';
 import { estimateKneeAngle } from '../kneeAngle';
@@ -38,6 +39,16 @@ describe('lock-out bias', () => {
   it('is not removed without world coordinates', () => {
     expect(estimateElbow(152, { hasWorld: false })).toBeCloseTo(152);
   });
+});
+
+it('reads a flared elbow as bent when the shoulder is near the wrist', () => {
+  const [frame] = createPushupFrames({ repCount: 1, maxElbowAngle: 50 });
+  const { leftShoulder, leftWrist, leftElbow } = frame.joints;
+  leftElbow.x = (leftShoulder.x + leftWrist.x) / 2;
+  leftElbow.y = (leftShoulder.y + leftWrist.y) / 2;
+  leftElbow.world = interpolatePoint(leftShoulder.world, leftWrist.world, 0.5);
+
+  expect(estimateElbowAngle(createSkeleton(frame, ELBOW, 'left'))).toBeLessThan(85);
 });
 
 describe('a knee that faces the camera', () => {

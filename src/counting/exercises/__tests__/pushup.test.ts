@@ -101,6 +101,13 @@ describe('push-up body line', () => {
     expect(countReps(frames, PUSHUP).reps).toBe(1);
   });
 
+  it('does not join two faulty frames across a gap', () => {
+    const faultyStep = [createPushupJoints(70, 120), 1];
+    const frames = createStepFrames([TOP], [BOTTOM], [{}], faultyStep, [{}], faultyStep, [TOP]);
+
+    expect(countReps(frames, PUSHUP).reps).toBe(1);
+  });
+
   it('ignores raised hips during a rest at the top', () => {
     const frames = createStepFrames([createPushupJoints(175, 130), 60], [TOP], [BOTTOM], [TOP]);
 

@@ -4,6 +4,7 @@ import {
   createSquatJoints,
   rotateFrames,
   SQUAT,
+  updateJoints,
 } from '../../__tests__/frameFactories';
 import { countReps } from '../../countReps';
 
@@ -86,6 +87,12 @@ it('rejects a quick, shallow squat that faces the camera', () => {
 
 it('ignores bending the knees while lying down', () => {
   const frames = rotateFrames(createCycleFrames(TOP, BOTTOM));
+
+  expect(countReps(frames, SQUAT).attempts).toEqual([]);
+});
+
+it('ignores an estimated pose whose trunk is upside down', () => {
+  const frames = updateJoints(createSquatFrames({ repCount: 1 }), /Shoulder/, () => ({ y: 0.85 }));
 
   expect(countReps(frames, SQUAT).attempts).toEqual([]);
 });
