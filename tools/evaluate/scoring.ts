@@ -7,7 +7,7 @@ interface CountedCase {
   reps: number;
 }
 
-export interface ScoreTotals {
+interface ScoreTotals {
   scoredCases: number;
   correctCases: number;
   wrongReps: number;
