@@ -103,6 +103,17 @@ test('a swiped set is deleted and restored by Undo', async () => {
   await assertVisible(app.getControl(/^Squats, 20 reps/));
 });
 
+test('a covered History does not render all of its rows', async () => {
+  await app.openUrl(host.getAppUrl({ data: 'Typical' }));
+  await app.openTab('History');
+  const rows = app.page.locator('[aria-label*=" reps, "]');
+  const expectedRowCount = await rows.count();
+
+  await app.pressControl('Log a set');
+
+  assert.equal(await rows.count(), expectedRowCount);
+});
+
 test('a setting survives a reload', async () => {
   await app.openUrl(host.getAppUrl());
   await app.openTab('Settings');

@@ -51,3 +51,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. In a browser the navigator sets `display: none`,
+ * and FlashList then measures every row as 0 px high and renders the whole history.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExerciseFilterChips } from '../../components/ExerciseFilterChips';
@@ -26,6 +26,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
   const { sessions, deleteSession } = useHistory();
   const { run: deleteRow, retry } = useRetryableWrite(deleteSession);
   const [selectedFilter, setSelectedFilter] = useState<ExerciseFilter>('all');
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const hasSessions = sessions.length > 0;
   const filter = hasSessions ? selectedFilter : 'all';
   const { items, sessionCount } = useMemo(
@@ -37,6 +38,11 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
     (sessionId: string) => navigation.navigate('SessionDetail', { sessionId }),
     [navigation],
   );
+
+  function changeFilter(nextFilter: ExerciseFilter): void {
+    listRef.current?.scrollToTop({ animated: false });
+    setSelectedFilter(nextFilter);
+  }
 
   function openManualEntry(): void {
     navigation.navigate('ManualEntry', filter === 'all' ? {} : { exercise: filter });
@@ -71,17 +77,17 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
             />
           }
         />
-        {hasSessions && <ExerciseFilterChips value={filter} onChange={setSelectedFilter} />}
+        {hasSessions && <ExerciseFilterChips value={filter} onChange={changeFilter} />}
       </View>
       {items.length === 0 ? (
         <EmptyHistory
           filter={filter}
           onTrain={() => navigation.navigate('Train')}
-          onClearFilter={() => setSelectedFilter('all')}
+          onClearFilter={() => changeFilter('all')}
         />
       ) : (
         <FlashList
-          key={filter}
+          ref={listRef}
           data={items}
           renderItem={renderItem}
           keyExtractor={item => item.key}

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
   },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 10, rowGap: spacing.sm },
-  total: { alignItems: 'center', flexGrow: 1, minWidth: '30%' },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: 10 },
+  total: { alignItems: 'center', flexGrow: 1, minWidth: '28%' },
 });
