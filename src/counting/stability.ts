@@ -9,7 +9,7 @@ const MAX_JITTER = 0.03;
 const MIN_OUTLIER_COUNT = 3;
 
 /**
- * True if the hip midpoint deviates from a smooth path by more than `MAX_JITTER` in `history`.
+ * True if the hip midpoint in `history` repeatedly deviates from a smooth path by over `MAX_JITTER`.
  * That path runs halfway between each sample and the line joining its neighbors, so travel is not
  * jitter at any frame rate.
  */

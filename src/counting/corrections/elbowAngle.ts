@@ -5,12 +5,12 @@ import { estimateHingeAngle, type HingeCalibration } from './hingeAngle';
 const ELBOW_CALIBRATION: HingeCalibration = {
   hinge: ELBOW,
   extensionRange: [110, 145],
-  lockoutBias: 15,
-  lockoutRange: [125, 145],
+  lockoutBias: 16,
+  lockoutRange: [130, 142],
 };
 
 /** Shorter than any real arm (about 0.4), in shoulder-to-ankle lengths. */
-const MIN_ARM_LENGTH = 0.28;
+const MIN_ARM_LENGTH = 0.29;
 
 /**
  * An elbow that flares toward the camera hides its bend, but the shoulder cannot approach the wrist

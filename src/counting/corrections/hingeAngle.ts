@@ -33,11 +33,11 @@ export function measureAnglePair(bodySide: BodySide, hinge: Hinge): AnglePair {
 /**
  * The image angle is precise, but a limb that bends toward the camera projects as straight. The
  * world angle detects that bend, but its depth error makes a straight limb read bent. So a bent
- * limb is never above its world angle, and an extended one takes the higher of the two.
+ * limb is never above its world angle, and an extended one takes its image angle.
  */
 function fuseAngles({ image, world }: AnglePair, { extensionRange }: HingeCalibration): number {
   const bentAngle = Math.min(interpolate(image, world, BENT_WORLD_WEIGHT), world);
-  return interpolate(bentAngle, Math.max(image, world), calculateRamp(world, extensionRange));
+  return interpolate(bentAngle, image, calculateRamp(world, extensionRange));
 }
 
 /** The landmarks of a locked limb are not collinear, and any landmark error lowers the angle. */

@@ -11,7 +11,7 @@ import {
 
 const KNEE_CALIBRATION: HingeCalibration = {
   hinge: KNEE,
-  extensionRange: [138, 150],
+  extensionRange: [137, 145],
   lockoutBias: 4,
   lockoutRange: [145, 160],
 };

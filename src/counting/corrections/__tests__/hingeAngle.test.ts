@@ -22,8 +22,8 @@ describe('lock-out bias', () => {
   it.each([
     [70, 70],
     [120, 120],
-    [135, 142.5],
-    [152, 167],
+    [136, 144],
+    [152, 168],
     [175, 180],
   ])('converts an elbow of %d degrees to %d', (angle, expectedAngle) => {
     expect(estimateElbow(angle)).toBeCloseTo(expectedAngle);
