@@ -8,6 +8,7 @@ import {
 } from '../../src/pose/detection';
 import { HEATMAP_CELL_COUNT } from '../../src/pose/heatmap';
 import {
+  getHeatmapLandmarkIndices,
   HIP_CENTER_INDEX,
   LANDMARK_COUNT,
   LANDMARK_INPUT_SIZE,
@@ -67,7 +68,9 @@ export function createLandmarkOutputs({
     HIGH_LOGIT,
   ]);
   const worldPoints = points.flatMap(({ x, y }) => [x - hipCenter.x, y - hipCenter.y, 0]);
-  const heatmap = new Float32Array(HEATMAP_CELL_COUNT * LANDMARK_COUNT).fill(-HIGH_LOGIT);
+  const heatmap = new Float32Array(HEATMAP_CELL_COUNT * getHeatmapLandmarkIndices().length).fill(
+    -HIGH_LOGIT,
+  );
   return [
     Float32Array.from(landmarks),
     Float32Array.of(presence),

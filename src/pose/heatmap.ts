@@ -7,12 +7,12 @@ const MIN_PEAK_PROBABILITY = 0.5;
 export const HEATMAP_CELL_COUNT = HEATMAP_SIZE * HEATMAP_SIZE;
 
 /**
- * Returns the centroid of the landmark's heatmap around `point`, or `point` when the heatmap has no
- * peak there. Points are in fractions of the input. `logits` is rows × columns × landmarks.
+ * Returns the centroid of `channel` around `point`, or `point` itself when that channel has no
+ * peak there. Points are in fractions of the input. `logits` is rows × columns × channels.
  */
-export function refinePoint(point: Point, logits: Float32Array, landmarkIndex: number): Point {
+export function refinePoint(point: Point, logits: Float32Array, channel: number): Point {
   'worklet';
-  const landmarkCount = logits.length / HEATMAP_CELL_COUNT;
+  const channelCount = logits.length / HEATMAP_CELL_COUNT;
   const centerColumn = Math.floor(point.x * HEATMAP_SIZE);
   const centerRow = Math.floor(point.y * HEATMAP_SIZE);
   const firstColumn = Math.max(centerColumn - WINDOW_RADIUS, 0);
@@ -26,7 +26,7 @@ export function refinePoint(point: Point, logits: Float32Array, landmarkIndex: n
   let rowSum = 0;
   for (let row = firstRow; row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) {
-      const logit = logits[(row * HEATMAP_SIZE + column) * landmarkCount + landmarkIndex];
+      const logit = logits[(row * HEATMAP_SIZE + column) * channelCount + channel];
       // The sigmoid is inline because each call between worklets passes through C++.
       const weight = 1 / (1 + Math.exp(-logit));
       hasPeak = hasPeak || weight >= MIN_PEAK_PROBABILITY;

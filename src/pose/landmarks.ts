@@ -1,7 +1,7 @@
 import type { JointName, Point, Point3D, PoseFrame, Size } from '../types';
 import { HEATMAP_CELL_COUNT, refinePoint } from './heatmap';
 import { calculateSigmoid, selectOutput } from './modelOutputs';
-import { createBodyRegion, fitBoundsVertically, mapPointToImage, rotatePoint } from './region';
+import { createBodyRegion, fitBounds, mapPointToImage, rotatePoint } from './region';
 import type { BodyRegion, Region } from './types';
 
 export const LANDMARK_INPUT_SIZE = 256;
@@ -45,6 +45,13 @@ export function getLandmarkIndices(): [JointName, number][] {
   ];
 }
 
+/** Returns the landmark of each channel in the shipped model's heatmap. */
+export function getHeatmapLandmarkIndices(): number[] {
+  'worklet';
+  const jointIndices = getLandmarkIndices().map(entry => entry[1]);
+  return jointIndices.concat(HIP_CENTER_INDEX, SCALE_POINT_INDEX);
+}
+
 function readWorldPoint(worldPoints: Float32Array, index: number, inputRegion: Region): Point3D {
   'worklet';
   const offset = index * VALUES_PER_WORLD_POINT;
@@ -69,7 +76,8 @@ export function decodeLandmarks(
   }
 
   const landmarks = selectOutput(outputs, LANDMARK_COUNT * VALUES_PER_LANDMARK);
-  const heatmap = selectOutput(outputs, LANDMARK_COUNT * HEATMAP_CELL_COUNT);
+  const heatmapLandmarks = getHeatmapLandmarkIndices();
+  const heatmap = selectOutput(outputs, heatmapLandmarks.length * HEATMAP_CELL_COUNT);
   const worldPoints = selectOutput(outputs, LANDMARK_COUNT * VALUES_PER_WORLD_POINT);
   const readImagePoint = (landmarkIndex: number): Point => {
     const offset = landmarkIndex * VALUES_PER_LANDMARK;
@@ -77,7 +85,7 @@ export function decodeLandmarks(
       x: landmarks[offset] / LANDMARK_INPUT_SIZE,
       y: landmarks[offset + 1] / LANDMARK_INPUT_SIZE,
     };
-    const { x, y } = refinePoint(regressed, heatmap, landmarkIndex);
+    const { x, y } = refinePoint(regressed, heatmap, heatmapLandmarks.indexOf(landmarkIndex));
     return mapPointToImage(x, y, inputRegion);
   };
 
@@ -97,5 +105,5 @@ export function decodeLandmarks(
     readImagePoint(HIP_CENTER_INDEX),
     readImagePoint(SCALE_POINT_INDEX),
   );
-  return { joints, points, presence, region: fitBoundsVertically(region, points) };
+  return { joints, points, presence, region: fitBounds(region, points) };
 }

@@ -4,7 +4,7 @@ import type { BodyRegion, Region } from './types';
 /** The models are trained on the body's bounding circle with a margin of 25 %. */
 const REGION_SIZE_PER_BODY_RADIUS = 2.5;
 /** A fraction of the region's size: about 40 cm for an adult. */
-const VERTICAL_MARGIN = 0.15;
+const BOUNDS_MARGIN = 0.15;
 
 /** `scalePoint` is the point above the head on the body's bounding circle. */
 export function createBodyRegion(hipCenter: Point, scalePoint: Point): BodyRegion {
@@ -20,13 +20,17 @@ export function createBodyRegion(hipCenter: Point, scalePoint: Point): BodyRegio
   };
 }
 
-/** Limits `region.bounds` to the rows around `points`, which halves the pixels of a plank. */
-export function fitBoundsVertically(region: BodyRegion, points: readonly Point[]): BodyRegion {
+/** Limits `region.bounds` to the area around `points`, which halves the pixels to sample. */
+export function fitBounds(region: BodyRegion, points: readonly Point[]): BodyRegion {
   'worklet';
+  const margin = region.size * BOUNDS_MARGIN;
+  const columns = points.map(point => point.x);
   const rows = points.map(point => point.y);
-  const top = Math.min(...rows) - region.size * VERTICAL_MARGIN;
-  const bottom = Math.max(...rows) + region.size * VERTICAL_MARGIN;
-  return { ...region, bounds: { ...region.bounds, y: top, height: bottom - top } };
+  const x = Math.min(...columns) - margin;
+  const y = Math.min(...rows) - margin;
+  const width = Math.max(...columns) + margin - x;
+  const height = Math.max(...rows) + margin - y;
+  return { ...region, bounds: { x, y, width, height } };
 }
 
 /** Rotates (`x`, `y`) clockwise about the origin, with y pointing down. */

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 
 import { buildModel } from './buildModel';
 import { MODEL_FILES } from './modelFiles';
-import { readSubgraph } from './pruneModel';
+import { readSubgraph } from './tfliteFormat';
 
 for (const modelFile of Object.values(MODEL_FILES)) {
   const model = buildModel(modelFile);

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import type { PoseModelName } from '../../src/pose';
+import { getHeatmapLandmarkIndices } from '../../src/pose/landmarks';
 
 export interface ModelFile {
   sourcePath: string;
@@ -8,6 +9,8 @@ export interface ModelFile {
   outputPath: string;
   /** The outputs that the app reads. */
   outputNames: string[];
+  /** An output of which the app reads only `channels`. */
+  partialOutput?: { name: string; channels: number[] };
 }
 
 const SOURCE_DIRECTORY = path.dirname(require.resolve('@mediapipe/pose'));
@@ -27,5 +30,6 @@ export const MODEL_FILES: Record<PoseModelName, ModelFile> = {
     outputPath: path.join(OUTPUT_DIRECTORY, 'pose_landmarks.tflite'),
     // Landmarks, presence, heatmap and world points, without the segmentation mask.
     outputNames: ['Identity', 'Identity_1', 'Identity_3', 'Identity_4'],
+    partialOutput: { name: 'Identity_3', channels: getHeatmapLandmarkIndices() },
   },
 };

@@ -11,6 +11,7 @@ const BODY = {
   joint: { x: 0.5, y: 0.25 },
 };
 const LEFT_ELBOW_INDEX = 13;
+const LEFT_ELBOW_CHANNEL = 3;
 
 function decodeBody(overrides = {}, region = UPRIGHT_REGION) {
   return decodeLandmarks(createLandmarkOutputs({ ...BODY, ...overrides }), region, IMAGE_SIZE);
@@ -21,7 +22,7 @@ function refineElbowColumn(logitsByColumn) {
   const outputs = createLandmarkOutputs(BODY);
   const heatmap = outputs[2].fill(-30);
   for (const [column, logit] of Object.entries(logitsByColumn)) {
-    heatmap[(16 * 64 + Number(column)) * 39 + LEFT_ELBOW_INDEX] = logit;
+    heatmap[(16 * 64 + Number(column)) * 15 + LEFT_ELBOW_CHANNEL] = logit;
   }
   const { x } = decodeLandmarks(outputs, UPRIGHT_REGION, IMAGE_SIZE).joints.leftElbow;
   return (x - 0.25) * 128;

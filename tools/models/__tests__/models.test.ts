@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { buildModel } from '../buildModel';
 import { MODEL_FILES } from '../modelFiles';
-import { pruneModel, readSubgraph } from '../pruneModel';
+import { pruneModel } from '../pruneModel';
+import { selectChannels } from '../selectChannels';
+import { readSubgraph } from '../tfliteFormat';
 
 const { sourcePath, outputNames } = MODEL_FILES.landmarks;
 const STOCK_MODEL = readFileSync(sourcePath);
@@ -36,6 +38,18 @@ describe('pruneModel', () => {
 
   it('rejects an unknown output name', () => {
     expect(() => pruneModel(STOCK_MODEL, ['mask'])).toThrow('no output named "mask"');
+  });
+});
+
+describe('selectChannels', () => {
+  const { name } = MODEL_FILES.landmarks.partialOutput;
+  const reversedChannels = Array.from({ length: 39 }, (_, index) => 38 - index);
+
+  it('restores the model when the channels are reversed twice', () => {
+    const reversedModel = selectChannels(STOCK_MODEL, name, reversedChannels);
+
+    expect(STOCK_MODEL.equals(reversedModel)).toBe(false);
+    expect(STOCK_MODEL.equals(selectChannels(reversedModel, name, reversedChannels))).toBe(true);
   });
 });
 
