@@ -10,7 +10,7 @@ import {
 import { CAMERA_POSITIONS, type CameraPosition, type PoseFrame } from '../src/types';
 import { createEmitter, type Unsubscribe } from '../src/utils/emitter';
 
-export interface FakePoseSourceOptions {
+interface FakePoseSourceOptions {
   fps?: number;
   cameras?: readonly CameraPosition[];
   /** Draws the unmirrored camera image inside `Preview`. */

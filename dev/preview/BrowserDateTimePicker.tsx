@@ -8,7 +8,7 @@ const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const INPUT_STYLE: CSSProperties = {
   border: 0,
   borderRadius: 14,
-  font: '16px Inter-Medium',
+  font: '16px Inter-SemiBold',
   padding: 14,
 };
 

@@ -3,10 +3,6 @@
   src: url('../../assets/fonts/Inter-Regular.ttf');
 }
 @font-face {
-  font-family: Inter-Medium;
-  src: url('../../assets/fonts/Inter-Medium.ttf');
-}
-@font-face {
   font-family: Inter-SemiBold;
   src: url('../../assets/fonts/Inter-SemiBold.ttf');
 }

@@ -17,7 +17,7 @@ import { MemoryStorage } from '../MemoryStorage';
 import { createStorageEntries } from '../sampleData';
 
 /** A Thursday evening in the local time zone. */
-export const DEFAULT_NOW = new Date(2027, 0, 14, 19, 0);
+const DEFAULT_NOW = new Date(2027, 0, 14, 19, 0);
 
 type RenderOptions = NonNullable<Parameters<typeof createStorageEntries>[0]> & {
   now?: Date;

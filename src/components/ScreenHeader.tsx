@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 
-export interface ScreenHeaderProps {
+interface ScreenHeaderProps {
   eyebrow: string;
   title: string;
   action?: ReactNode;

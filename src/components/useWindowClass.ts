@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '../context/useRequiredContext';
 
-export interface WindowClass {
+interface WindowClass {
   isLandscape: boolean;
   isCompact: boolean;
 }

@@ -6,7 +6,6 @@ import type { TextStyle } from 'react-native';
  */
 export const fontFamilies = {
   400: 'Inter-Regular',
-  500: 'Inter-Medium',
   600: 'Inter-SemiBold',
   700: 'Inter-Bold',
   800: 'Inter-ExtraBold',

@@ -36,7 +36,7 @@ export type Attempt = AttemptMeasurements &
     | { outcome: 'noLockout'; reason: LockoutCue }
   );
 
-export type SessionPhase = 'idle' | 'framing' | 'countdown' | 'up' | 'down' | 'paused' | 'finished';
+type SessionPhase = 'idle' | 'framing' | 'countdown' | 'up' | 'down' | 'paused' | 'finished';
 
 /** The state of a set in progress. Held in memory only. */
 export interface LiveRepState {

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runCommand } from '../command';
 import { readManifest } from '../evaluate/manifest';
 import { formatChecks, type Check } from './check';
 import { loadClipCases, toTraceEntry } from './clipCases';
@@ -51,7 +52,4 @@ async function checkAccuracy(): Promise<void> {
   process.exitCode = checks.every(check => check.hasPassed) ? 0 : 1;
 }
 
-checkAccuracy().catch((error: Error) => {
-  console.error(`Error: ${error.message}`);
-  process.exitCode = 1;
-});
+runCommand(checkAccuracy);

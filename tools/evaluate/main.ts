@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { runCommand } from '../command';
 import { parseCommandLine, USAGE } from './commandLine';
 import { evaluateEntries } from './evaluateEntries';
 import { readManifest } from './manifest';
@@ -23,7 +24,4 @@ async function runEvaluation(args: string[]): Promise<void> {
   }
 }
 
-runEvaluation(process.argv.slice(2)).catch((error: Error) => {
-  console.error(`Error: ${error.message}`);
-  process.exitCode = 1;
-});
+runCommand(() => runEvaluation(process.argv.slice(2)));

@@ -5,7 +5,7 @@ export const PICTOGRAM_SIZE = 120;
 
 type Circle = readonly [x: number, y: number, radius: number];
 
-export interface PictogramShape {
+interface PictogramShape {
   head: Circle;
   /** SVG path data of the torso and the limbs nearest to the viewer. */
   bodyPath: string;

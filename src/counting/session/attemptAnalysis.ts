@@ -4,7 +4,7 @@ import type { RecordedAttempt } from './sessionState';
 /** The number of failed attempts after which a set without reps gets advice. */
 const MIN_FAILED_ATTEMPT_COUNT = 3;
 
-export interface ReasonCount {
+interface ReasonCount {
   reason: Cue;
   count: number;
 }

@@ -18,7 +18,7 @@ export interface Clock {
 }
 
 /** Only `auto` ends without a tap. `inactivity` releases the camera. */
-export type PauseReason = 'auto' | 'manual' | 'interruption' | 'inactivity';
+type PauseReason = 'auto' | 'manual' | 'interruption' | 'inactivity';
 
 export type RecordedAttempt = Attempt & {
   /** The session's `durationMs` when the attempt ended. */
@@ -54,10 +54,10 @@ export interface SessionState extends LiveRepState, CountingConfig {
   wasEdited: boolean;
 }
 
-export type SessionOptions = Pick<SessionState, 'id' | 'exercise' | 'strictness' | 'camera'>;
+type SessionOptions = Pick<SessionState, 'id' | 'exercise' | 'strictness' | 'camera'>;
 
 /** The feedback fields outside the counting phases. */
-export const NEUTRAL_FEEDBACK = {
+const NEUTRAL_FEEDBACK = {
   minAngle: 180,
   depthPct: 0,
   stable: true,

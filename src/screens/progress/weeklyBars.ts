@@ -5,7 +5,7 @@ const SEGMENT_GAP = 2;
 /** Keeps one rep visible beside thousands. */
 const MIN_SEGMENT_HEIGHT = 3;
 
-export interface StackedBar {
+interface StackedBar {
   /** The distance from the top of the plot to the top of the bar. */
   y: number;
   segments: { exercise: Exercise; y: number; height: number }[];

@@ -6,7 +6,7 @@ import type { SessionTransition } from './sessionController';
 const MILESTONE_INTERVAL = 10;
 
 /** Something that the trainee must notice without looking. Each event has its own sound. */
-export type FeedbackEvent = SoundName;
+type FeedbackEvent = SoundName;
 
 function detectRepEvent(reps: number, bestReps: number | null): FeedbackEvent {
   if (bestReps !== null && reps === bestReps + 1) {

@@ -11,7 +11,7 @@ const BAR_WIDTH_FRACTION = 0.7;
 /** Keeps a single failed attempt visible among hundreds of reps. */
 const MIN_FAILED_BAR_WIDTH = 2.5;
 
-export interface DepthChartLayout {
+interface DepthChartLayout {
   countedBars: Rectangle[];
   failedBars: Rectangle[];
   /** The y coordinate of 100 % depth. */
