@@ -10,7 +10,7 @@ const ELBOW_CALIBRATION: HingeCalibration = {
 };
 
 /** Shorter than any real arm (about 0.4), in shoulder-to-ankle lengths. */
-const MIN_ARM_LENGTH = 0.29;
+const MIN_ARM_LENGTH = 0.3;
 
 /**
  * An elbow that flares toward the camera hides its bend, but the shoulder cannot approach the wrist
