@@ -10,7 +10,6 @@ const BODY = {
   scalePoint: { x: 0.5, y: 0.125 },
   joint: { x: 0.5, y: 0.25 },
 };
-const LEFT_ELBOW_INDEX = 13;
 const LEFT_ELBOW_CHANNEL = 3;
 
 function decodeBody(overrides = {}, region = UPRIGHT_REGION) {

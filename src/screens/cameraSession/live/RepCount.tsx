@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { FittedText } from '../../../components/FittedText';
 import { TrophyIcon } from '../../../components/icons';
 import { ScaleIn } from '../../../components/ScaleIn';
+import { useWindowClass } from '../../../components/useWindowClass';
 import { applyOpacity, colors, radii, spacing } from '../../../theme';
 import { formatCount, formatInteger } from '../../../utils/formatNumber';
 import { EXERCISE_LABELS } from '../../../utils/labels';
@@ -16,11 +17,13 @@ interface RepCountProps {
 }
 
 export function RepCount({ fontSize }: RepCountProps): ReactElement {
+  const { isLandscape } = useWindowClass();
   const reps = useSessionValue(state => state.reps);
   const exerciseLabel = EXERCISE_LABELS[useSessionValue(state => state.exercise)];
   const best = usePersonalBest();
   const bestReps = best && formatInteger(best.reps);
-  const bestSuffix = best ? ` · best\u00A0${bestReps}` : '';
+  const bestPrefix = isLandscape ? 'Best' : `${exerciseLabel} · best`;
+  const caption = best ? `${bestPrefix}\u00A0${bestReps}` : exerciseLabel;
   const hasPassedBest = best !== null && reps > best.reps;
 
   return (
@@ -38,7 +41,7 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
           color={hasPassedBest ? colors.gold : colors.text}
           style={styles.captionText}
         >
-          {hasPassedBest ? `New best · was\u00A0${bestReps}` : exerciseLabel + bestSuffix}
+          {hasPassedBest ? `New best · was\u00A0${bestReps}` : caption}
         </AppText>
       </View>
     </View>
