@@ -21,10 +21,19 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
   const reps = useSessionValue(state => state.reps);
   const exerciseLabel = EXERCISE_LABELS[useSessionValue(state => state.exercise)];
   const best = usePersonalBest();
-  const bestReps = best && formatInteger(best.reps);
-  const bestPrefix = isLandscape ? 'Best' : `${exerciseLabel} · best`;
-  const caption = best ? `${bestPrefix}\u00A0${bestReps}` : exerciseLabel;
   const hasPassedBest = best !== null && reps > best.reps;
+
+  /** The landscape column is too narrow for the full text. */
+  function describeBest(): string {
+    if (!best) {
+      return exerciseLabel;
+    }
+    const bestReps = formatInteger(best.reps);
+    if (hasPassedBest) {
+      return isLandscape ? 'New best' : `New best · was ${bestReps}`;
+    }
+    return isLandscape ? `Best ${bestReps}` : `${exerciseLabel} · best ${bestReps}`;
+  }
 
   return (
     <View style={styles.container}>
@@ -41,7 +50,7 @@ export function RepCount({ fontSize }: RepCountProps): ReactElement {
           color={hasPassedBest ? colors.gold : colors.text}
           style={styles.captionText}
         >
-          {hasPassedBest ? `New best · was\u00A0${bestReps}` : caption}
+          {describeBest()}
         </AppText>
       </View>
     </View>
