@@ -15,6 +15,7 @@ module.exports = {
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   // The first render in a worker also transforms React Native, which is slow on a cold cache.
   testTimeout: 60_000,
+  maxWorkers: '100%',
   setupFilesAfterEnv: ['./jest.setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
